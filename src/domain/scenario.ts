@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import { scenarioFields } from './fields';
+import { TIMES_OF_DAY, TRAFFIC_LEVELS, WEATHERS } from './vocabulary';
+
+export const scenarioSchema = v.object(scenarioFields);
+
+export type Scenario = v.InferOutput<typeof scenarioSchema>;
+export type ScenarioAspect = keyof Scenario;
+/** A weather, a time of day or a traffic level. No two aspects share a code. */
+export type Condition = Scenario[ScenarioAspect];
+
+export const SCENARIO_ASPECTS = ['weather', 'timeOfDay', 'traffic'] as const;
+
+export const CONDITIONS: { [Aspect in ScenarioAspect]: readonly Scenario[Aspect][] } = {
+  weather: WEATHERS,
+  timeOfDay: TIMES_OF_DAY,
+  traffic: TRAFFIC_LEVELS,
+};
+
+export const scenarioOf = ({ weather, timeOfDay, traffic }: Scenario): Scenario => ({
+  weather,
+  timeOfDay,
+  traffic,
+});

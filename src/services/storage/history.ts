@@ -78,7 +78,7 @@ export class History {
 }
 
 const logPages = (sessionId: string, log: readonly LogEntry[]) =>
-  paginate(log).map((entries, index): [string, string] => [
+  Array.from(paginate(log), (entries, index): [string, string] => [
     pageKey(KEYS.log(sessionId), index + 1),
     JSON.stringify(entries),
   ]);

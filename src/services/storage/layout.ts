@@ -32,16 +32,17 @@ export const byteLength = (text: string) => encoder.encode(text).length;
 export const fitsIn = (bytes: number, text: string) => text.length * 3 <= bytes || byteLength(text) <= bytes;
 
 /** Deals records out to pages, beginning on one that already holds `firstPageText`. */
-export function paginate<T>(records: readonly T[], firstPageText = '[]'): T[][] {
-  const pages: T[][] = [[]];
+export function* paginate<T>(records: readonly T[], firstPageText = '[]'): Generator<T[]> {
+  let page: T[] = [];
   let bytes = byteLength(firstPageText);
   for (const record of records) {
     if (bytes > PAGE_BYTES) {
-      pages.push([]);
+      yield page;
+      page = [];
       bytes = 0;
     }
-    pages.at(-1)?.push(record);
+    page.push(record);
     bytes += byteLength(JSON.stringify(record)) + ','.length;
   }
-  return pages;
+  yield page;
 }

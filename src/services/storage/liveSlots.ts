@@ -68,8 +68,15 @@ export class LiveSlots {
 
   /** The first write settles how the lesson ended. From there, the next launch can do the rest. */
   async finish(lesson: Lesson) {
-    await this.save(lesson);
-    await this.archive(lesson);
+    const { id } = lesson.session;
+    if (!this.endedIds.has(id)) {
+      await this.save(lesson);
+      return this.archive(lesson);
+    }
+    // A repeat goes by what is stored, from which the candidate may have been deleted since.
+    const slot = (await this.list()).find(({ key }) => key === this.keyBySession.get(id));
+    if (slot?.state === 'unreadable') throw new StorageError('unreadable');
+    if (slot) await this.archive(slot.lesson);
   }
 
   async recover() {

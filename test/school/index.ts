@@ -1,0 +1,3 @@
+export { FIVE_YEAR_SCHOOL, generateSchool, type School } from './generateSchool';
+export { largestPlan } from './plans';
+export { loadSchool, schoolEntries } from './storedSchool';

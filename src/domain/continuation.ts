@@ -8,6 +8,8 @@ export const continuationSchema = v.object({
   atSec: second,
   scenario: scenarioSchema,
   lights: v.array(light),
+  /** The second of each event that was still to come, by its key. When absent, all that follow `atSec`. */
+  pending: v.optional(v.record(v.string(), second)),
 });
 
 export type Continuation = v.InferOutput<typeof continuationSchema>;

@@ -7,7 +7,9 @@ import { sessionSchema } from './session';
 export const savedLessonSchema = v.object({
   session: sessionSchema,
   log: v.array(logEntrySchema),
+  /** The last second whose events were handled: -1 before the first tick. */
   cursorSec: v.pipe(v.number(), v.integer()),
+  /** The latest save that was made with the link up. */
   savedAt: timestamp,
 });
 

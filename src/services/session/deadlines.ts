@@ -1,0 +1,42 @@
+import { sendStart } from './orders';
+import { dropLink } from './recovery';
+import { abandon } from './starting';
+import { isCutOff, isResyncing, type LessonState, type Step } from './state';
+import { PULSE_MS, SILENCE_MS } from './timings';
+
+/** When the simulator, by saying nothing more, will have failed the present phase. */
+function deadline(state: LessonState): number {
+  if (state.phase === 'starting' || isResyncing(state)) return state.answerBy;
+  if (state.phase !== 'up') return Infinity;
+  const silentAt = state.quietSince + SILENCE_MS;
+  if (!state.lesson.paused) return Math.max(silentAt, state.answerBy);
+  return state.ticksInPause && !state.inBackground ? silentAt : Infinity;
+}
+
+/**
+ * Runs before every input, so that a deadline holds whether or not its timer got to run. A missing pulse
+ * means that the app was suspended, and what piled up meanwhile must not be taken for news.
+ */
+export function enforceDeadline(step: Step) {
+  const wasSuspended = step.now - step.steppedAt > SILENCE_MS;
+  const isLate = step.now >= deadline(step);
+  if (step.phase === 'starting') {
+    if (wasSuspended || isLate) abandon(step, wasSuspended ? 'dropped' : 'startFailed');
+  } else if (step.phase === 'up') {
+    if (isLate || (wasSuspended && !step.lesson.paused)) dropLink(step);
+  } else if (step.phase === 'syncing' && isLate && !wasSuspended) {
+    sendStart(step, 'restarting');
+  } else if (step.phase === 'redialling' || isResyncing(step)) {
+    if (wasSuspended || isLate) dropLink(step);
+  }
+}
+
+/** When the session next needs a `time` input, if nothing else comes first. */
+export function nextWake(state: LessonState): number | undefined {
+  const { phase, steppedAt, quietSince } = state;
+  if (phase === 'greeting' || phase === 'ready' || phase === 'over') return undefined;
+  // In step with the last tick, so that the local clock turns its seconds where the simulator's did.
+  const pulseAt = steppedAt + PULSE_MS - ((steppedAt - quietSince) % PULSE_MS);
+  const others = isCutOff(state) ? [state.redialAt, state.giveUpAt] : [deadline(state)];
+  return Math.min(pulseAt, ...others.filter((time) => time > steppedAt));
+}

@@ -6,7 +6,7 @@ import { lessonEventSchema } from './schedule';
 import { VERDICTS, type Verdict } from './vocabulary';
 
 /** How long after a hazard a mark is still taken to be about it. */
-const REACTION_WINDOW_SEC = 30;
+export const REACTION_WINDOW_SEC = 30;
 
 export const markSchema = v.object({
   id,

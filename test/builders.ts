@@ -1,6 +1,6 @@
 import type { Candidate } from '../src/domain/candidate';
 import { newId } from '../src/domain/ids';
-import { durationSec, type LessonPlan } from '../src/domain/plan';
+import { durationSec, type DisturbanceEvent, type FailureEvent, type LessonPlan } from '../src/domain/plan';
 import type { Session } from '../src/domain/session';
 import type { Simulator } from '../src/domain/simulator';
 
@@ -61,3 +61,19 @@ export function aSession(overrides: Partial<Session> = {}): Session {
     ...overrides,
   };
 }
+
+export const aDisturbance = (overrides: Partial<DisturbanceEvent> = {}): DisturbanceEvent => ({
+  id: newId(),
+  kind: 'ball',
+  intensity: 3,
+  atSec: 60,
+  repeat: 0,
+  ...overrides,
+});
+
+export const aFailure = (overrides: Partial<FailureEvent> = {}): FailureEvent => ({
+  id: newId(),
+  light: 'brakes',
+  atSec: 60,
+  ...overrides,
+});

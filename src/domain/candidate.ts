@@ -11,3 +11,9 @@ export const candidateSchema = v.object({
 });
 
 export type Candidate = v.InferOutput<typeof candidateSchema>;
+
+/** The first letters of the first and the last word. */
+export function initials(fullName: string): string {
+  const letters = fullName.split(' ').flatMap((word) => /[\p{L}\d]/u.exec(word)?.[0] ?? []);
+  return [letters.shift(), letters.pop()].join('').toUpperCase();
+}

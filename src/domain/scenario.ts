@@ -22,3 +22,7 @@ export const scenarioOf = ({ weather, timeOfDay, traffic }: Scenario): Scenario 
   timeOfDay,
   traffic,
 });
+
+/** The condition that sets a scenario apart from the one before it. The first is known by its weather. */
+export const newCondition = (scenario: Scenario, before?: Scenario): Condition =>
+  scenario[SCENARIO_ASPECTS.find((aspect) => scenario[aspect] !== before?.[aspect]) ?? 'weather'];

@@ -11,6 +11,8 @@ export const lessonEventSchema = v.variant('type', [
 /** Something that is done to the driver. */
 export type LessonEvent = v.InferOutput<typeof lessonEventSchema>;
 
+export const hazardOf = (event: LessonEvent) => (event.type === 'disturbance' ? event.kind : event.light);
+
 export interface ScheduledEvent {
   /** Names this firing within its plan, and is the same in every run of it. */
   key: string;

@@ -20,3 +20,9 @@ export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const defaultSettings = (): Settings => v.parse(settingsSchema, {});
+
+/** The chosen language, or else the first of the device's that the app speaks. */
+export function interfaceLanguage(choice: Settings['language'], deviceLanguages: (string | null)[]) {
+  const spoken = [choice, ...deviceLanguages].find((code) => v.is(v.picklist(INTERFACE_LANGUAGES), code));
+  return spoken ?? 'en';
+}

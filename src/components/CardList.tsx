@@ -1,0 +1,91 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { CARD_GAP, FLOATING_ROOM, GUTTER, layout, LIST_WIDTH } from '../theme/metrics';
+import SectionTitle from './SectionTitle';
+import { useIsWide } from './useIsWide';
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactElement;
+  /** Neighbours with the same heading stand under it together. */
+  headingOf?: (item: Item) => string;
+  header: ReactElement;
+  empty: ReactElement | null;
+}
+
+interface Row<Item> {
+  key: string;
+  heading?: string;
+  items: Item[];
+}
+
+/** Rows are laid out this many items at a time, so a list of thousands opens as fast as a short one. */
+const BATCH = 60;
+
+function toRows<Item extends { id: string }>(
+  items: Item[],
+  columns: number,
+  headingOf?: (item: Item) => string,
+) {
+  const rows: Row<Item>[] = [];
+  let lastHeading: string | undefined;
+  for (const item of items) {
+    const heading = headingOf?.(item);
+    const row = rows.at(-1);
+    if (heading !== lastHeading) rows.push({ key: item.id, heading, items: [item] });
+    else if (row && row.items.length < columns) row.items.push(item);
+    else rows.push({ key: item.id, items: [item] });
+    lastHeading = heading;
+  }
+  return rows;
+}
+
+export default function CardList<Item extends { id: string }>(props: Props<Item>) {
+  const { items, renderCard, headingOf, header, empty } = props;
+  const columns = useIsWide() ? 2 : 1;
+  const [count, setCount] = useState(BATCH);
+  const rows = useMemo(
+    () => toRows(items.slice(0, count), columns, headingOf),
+    [items, count, columns, headingOf],
+  );
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={({ item: row }) => (
+        <View style={layout.stack}>
+          {row.heading !== undefined && <SectionTitle title={row.heading} />}
+          <View style={styles.row}>
+            {row.items.map((item) => (
+              <View key={item.id} style={layout.fill}>
+                {renderCard(item)}
+              </View>
+            ))}
+            {row.items.length < columns && <View style={layout.fill} />}
+          </View>
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={layout.stack}
+      ListEmptyComponent={empty}
+      onEndReached={() => count < items.length && setCount(count + BATCH)}
+      windowSize={5}
+      maxToRenderPerBatch={4}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: LIST_WIDTH,
+    gap: CARD_GAP,
+    padding: GUTTER,
+    paddingBottom: FLOATING_ROOM,
+  },
+  row: { flexDirection: 'row', gap: CARD_GAP },
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Headline from '../../components/Headline';
+import { momentText } from '../../i18n/dates';
+import { facts, tallyFacts } from '../../i18n/phrases';
+import { layout } from '../../theme/metrics';
+import EndBadge from '../shared/EndBadge';
+import type { DebriefProps } from './debriefProps';
+
+const INKS = { driven: 'text', events: 'text', good: 'good', mistakes: 'error' } as const;
+
+export default function SessionSummary({ session, log }: DebriefProps) {
+  const { t } = useTranslation();
+  const { planSnapshot: plan, startedAt, simulatorName, carLabel, endReason } = session;
+  const gearbox = t(`gearbox.${plan.gearbox}`);
+  return (
+    <>
+      <Headline
+        title={plan.title}
+        detail={facts(
+          momentText(t, startedAt),
+          simulatorName,
+          gearbox,
+          carLabel,
+          plan.language.toUpperCase(),
+        )}
+      >
+        <EndBadge reason={endReason} />
+      </Headline>
+      <View style={layout.wrap}>
+        {tallyFacts(t, session, log).map(({ name, figure, caption }) => (
+          <Card key={name} accessible style={styles.tile}>
+            <AppText variant="heading" ink={INKS[name]}>
+              {figure}
+            </AppText>
+            <AppText variant="caption" ink="muted">
+              {caption}
+            </AppText>
+          </Card>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, alignItems: 'center', minWidth: 74, gap: 0, paddingHorizontal: 4, paddingVertical: 9 },
+});

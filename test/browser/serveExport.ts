@@ -1,0 +1,17 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+/** Serves the production web export on a free loopback port. */
+export async function serveExport() {
+  if (!existsSync('dist/index.html'))
+    throw new Error('There is no web export. Run `npm run build:web` first.');
+  const server = createServer(sirv('dist'));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}

@@ -15,7 +15,7 @@ import { PLAN_TITLES } from './words';
 
 export const CARS = [
   { code: 'hatchback', label: 'Hatchback' },
-  { code: 'suv', label: 'SUV' },
+  { code: 'estate', label: 'Estate' },
 ];
 
 /** When the school opened. It is fixed, so that a seed gives the same records on any day. */

@@ -69,7 +69,7 @@ export function createRepository(store: KeyValueStore): Repository {
     loadLive: async () => (await opened()).live.load(),
     saveLive: async (lesson) => (await opened()).live.save(lesson),
     finishLive: async (session, log) => (await opened()).live.finish({ session, log: [...log] }),
-    listLive: async () => (await (await opened()).live.list()).flatMap(({ lesson }) => lesson?.session ?? []),
+    listLive: async () => (await opened()).live.running(),
 
     loadSettings: async () => (await opened()).settings.load(),
     updateSettings: async (change) => (await opened()).settings.update(change),

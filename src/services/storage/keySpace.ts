@@ -40,8 +40,11 @@ export class KeySpace {
     return [base, ...numbers.map((page) => pageKey(base, page)).filter((key) => this.has(key))];
   }
 
-  nextPageOf(base: string) {
-    return pageKey(base, Math.max(1, ...(this.laterPages.get(base) ?? [])) + 1);
+  /** A page's key after all the others, which is given out only once. */
+  claimNextPage(base: string) {
+    const page = Math.max(1, ...(this.laterPages.get(base) ?? [])) + 1;
+    this.rememberPage(base, page);
+    return pageKey(base, page);
   }
 
   /** Null only for a key that does not exist. */
@@ -98,8 +101,10 @@ export class KeySpace {
   private remember(key: string) {
     this.keys.add(key);
     const match = PAGE_NUMBER.exec(key);
-    if (!match || Number(match[1]) < 2) return;
-    const base = key.slice(0, match.index);
-    this.laterPages.set(base, (this.laterPages.get(base) ?? new Set<number>()).add(Number(match[1])));
+    if (match && Number(match[1]) > 1) this.rememberPage(key.slice(0, match.index), Number(match[1]));
+  }
+
+  private rememberPage(base: string, page: number) {
+    this.laterPages.set(base, (this.laterPages.get(base) ?? new Set<number>()).add(page));
   }
 }

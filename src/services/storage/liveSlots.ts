@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { savedLessonSchema, type SavedLesson } from '../../domain/savedLesson';
+import type { Session } from '../../domain/session';
 import type { History } from './history';
 import type { KeySpace } from './keySpace';
 import { fitsIn, KEYS, MAX_VALUE_BYTES, pageKey } from './layout';
@@ -25,6 +26,8 @@ type Slot = { key: string } & (
  */
 export class LiveSlots {
   private readonly keyBySession = new Map<string, string>();
+  /** Sessions whose end is not stored yet. A full store may hold nothing of them at all. */
+  private readonly open = new Map<string, Session>();
   private readonly endedIds = new Set<string>();
   private readonly inTurn = createQueue();
 
@@ -35,6 +38,13 @@ export class LiveSlots {
 
   list() {
     return this.inTurn(() => this.readAll());
+  }
+
+  async running(): Promise<Session[]> {
+    const stored = (await this.list()).flatMap((slot) =>
+      slot.state === 'running' ? slot.lesson.session : [],
+    );
+    return [...this.open.values(), ...stored.filter(({ id }) => !this.open.has(id))];
   }
 
   async load(): Promise<SavedLesson | null> {
@@ -53,6 +63,7 @@ export class LiveSlots {
       const { id, state } = lesson.session;
       // A late save would bring a finished lesson back to life.
       if (state !== 'ended' && this.endedIds.has(id)) return;
+      if (!this.endedIds.has(id)) this.open.set(id, lesson.session);
       const key = this.keyBySession.get(id) ?? (await this.findKey(id));
       this.keyBySession.set(id, key);
 
@@ -62,7 +73,9 @@ export class LiveSlots {
         text = JSON.stringify({ ...lesson, log: undefined, logLength: lesson.log.length });
       }
       await this.space.write(key, text);
-      if (state === 'ended') this.endedIds.add(id);
+      if (state !== 'ended') return;
+      this.endedIds.add(id);
+      this.open.delete(id);
     });
   }
 

@@ -74,7 +74,13 @@ export class PagedCollection<T extends StoredRecord> {
         const left = records.filter(({ id }) => page.ids?.has(id) && !placed.has(id));
         if (left.length > 0) outdated.set(page, new Set(left.map(({ id }) => id)));
       }
-      await this.append([...unplaced.values()]);
+
+      let rest: readonly T[] = [...unplaced.values()];
+      const last = this.pages.at(-1);
+      // Never beside an outdated copy, whose removal would take the new one with it.
+      if (rest.length > 0 && last && !outdated.has(last)) rest = await this.appendTo(last, rest);
+      while (rest.length > 0) rest = await this.appendTo(await this.addPage(), rest);
+
       for (const [page, ids] of outdated) {
         await this.edit([page], (item) => (ids.has(item?.id) && this.isReadable(item) ? undefined : item));
       }
@@ -82,9 +88,11 @@ export class PagedCollection<T extends StoredRecord> {
   }
 
   remove(id: string) {
-    return this.inTurn(async () =>
-      this.edit(await this.pagesHolding([id]), (item) => (item?.id === id ? undefined : item)),
-    );
+    return this.inTurn(async () => {
+      const holders = await this.pagesHolding([id]);
+      if (holders.length === 0 && this.pages.some((page) => !page.ids)) throw new StorageError('unreadable');
+      await this.edit(holders, (item) => (item?.id === id ? undefined : item));
+    });
   }
 
   /** The items of every page on which an id occurs. Rejects if it might occur on one that cannot be read. */
@@ -141,20 +149,22 @@ export class PagedCollection<T extends StoredRecord> {
     return placed;
   }
 
-  private async append(records: readonly T[]) {
-    let rest = records;
-    for (let page = this.pages.at(-1); rest.length > 0; page = undefined) {
-      const isNew = !page;
-      page ??= new Page(this.space, this.space.nextPageOf(this.base));
-      const content = await (isNew ? page.read() : page.read().catch(asFault));
-      if (isNew) this.pages.push(page);
-      if (content instanceof StorageError || !fitsIn(PAGE_BYTES, content.text)) continue;
+  /** Fills the page as far as it goes, if it can be read, and returns the records that are left. */
+  private async appendTo(page: Page, records: readonly T[]) {
+    const content = await page.read().catch(asFault);
+    if (content instanceof StorageError || !fitsIn(PAGE_BYTES, content.text)) return records;
+    const [added = []] = paginate(records, content.text);
+    await page.replace(content.text, JSON.stringify([...content.items, ...added]));
+    for (const { id } of added) page.ids?.add(id);
+    return records.slice(added.length);
+  }
 
-      const [added = []] = paginate(rest, content.text);
-      await page.replace(content.text, JSON.stringify([...content.items, ...added]));
-      for (const { id } of added) page.ids?.add(id);
-      rest = rest.slice(added.length);
-    }
+  private async addPage() {
+    const page = new Page(this.space, this.space.claimNextPage(this.base));
+    this.pages.push(page);
+    // A store that fails every read must end the save here, and not be given pages without end.
+    await page.read();
+    return page;
   }
 
   /** Goes from the first page to the last, so that a stop never uncovers an outdated copy. */

@@ -21,7 +21,9 @@ interface Records {
 
 type Removal = 'session' | 'candidate' | 'candidate+sessions';
 
-const inUse = () => new StorageError('failed', 'The record belongs to the live session');
+async function refuseIfLive(live: LiveSlots, isAffected: (session: Session) => boolean) {
+  if ((await live.running()).some(isAffected)) throw new StorageError('failed', 'It is in the live session');
+}
 
 /**
  * Runs a removal under a marker, by which the next launch finishes it after a stop. The marker never outlasts
@@ -42,15 +44,12 @@ async function marked(space: KeySpace, removal: Removal, id: string, steps: () =
 }
 
 export async function removeSimulator({ simulators, live }: Records, id: string) {
-  const slots = await live.list();
-  if (slots.some(({ state, lesson }) => state === 'running' && lesson.session.simulatorId === id))
-    throw inUse();
+  await refuseIfLive(live, (session) => session.simulatorId === id);
   await simulators.remove(id);
 }
 
 export async function removeSession({ space, history, live }: Records, id: string) {
-  const slots = await live.list();
-  if (slots.some(({ state, lesson }) => state === 'running' && lesson.session.id === id)) throw inUse();
+  await refuseIfLive(live, (session) => session.id === id);
   await marked(space, 'session', id, async () => {
     await history.removeLogs([id]);
     await live.release(id);
@@ -72,15 +71,13 @@ const sessionEdit =
 export async function removeCandidate(records: Records, id: string, erase: boolean) {
   const { space, history, live } = records;
   const editSession = sessionEdit(id, erase);
+  const isAffected = (session: Session) => editSession(session) !== session;
+  await refuseIfLive(live, isAffected);
   const slots = (await live.list()).filter((slot) =>
-    slot.lesson
-      ? editSession(slot.lesson.session) !== slot.lesson.session
-      : (slot.text?.includes(id) ?? true),
+    slot.lesson ? isAffected(slot.lesson.session) : (slot.text?.includes(id) ?? true),
   );
-  for (const slot of slots) {
-    if (slot.state === 'running') throw inUse();
-    if (slot.state === 'unreadable' && !(erase && slot.text)) throw new StorageError('unreadable');
-  }
+  // A damaged live value holds one candidate's lesson, so erasing them can take all of it.
+  if (slots.some((slot) => !slot.lesson && !(erase && slot.text))) throw new StorageError('unreadable');
   const sessions = await history.sessions.search(id);
   const plans = await records.plans.search(id);
   const candidates = await records.candidates.search(id);

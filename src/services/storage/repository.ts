@@ -45,7 +45,7 @@ export interface Repository {
   saveLive: (lesson: SavedLesson) => Promise<void>;
   /** Moves an ended session and its log into the history. */
   finishLive: (session: Session, log: readonly LogEntry[]) => Promise<void>;
-  /** The readable sessions that have not reached the history yet. */
+  /** Every unfinished session that can be read. */
   listLive: () => Promise<Session[]>;
 
   /** On a fresh install, stores and returns the defaults, so that the controller id stays the same. */

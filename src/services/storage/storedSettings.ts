@@ -25,7 +25,7 @@ export class StoredSettings {
       const { key, settings } = await this.read();
       return settings
         ? this.write(key, { ...settings, ...change })
-        : this.write(this.space.nextPageOf(KEYS.settings), { ...defaultSettings(), ...change });
+        : this.write(this.space.claimNextPage(KEYS.settings), { ...defaultSettings(), ...change });
     });
   }
 

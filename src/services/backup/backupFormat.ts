@@ -43,3 +43,18 @@ export const zeroCounts = (): Record<RecordLine['type'], number> => ({
   session: 0,
   entry: 0,
 });
+
+/** The app orders times as text. Every field that holds one has a name ending in `At`. */
+export function putTimesInUtc(record: Record<string, unknown>) {
+  for (const [field, time] of Object.entries(record)) {
+    if (field === 'planSnapshot') putTimesInUtc(time as Record<string, unknown>);
+    if (!field.endsWith('At') || typeof time !== 'string' || /T\S+Z$/.test(time)) continue;
+    const standard = time
+      .replace(/^(.{10}) /, '$1T')
+      .replace(
+        / ?([+-]\d\d):?(\d\d)?$/,
+        (_, hours: string, minutes?: string) => `${hours}:${minutes ?? '00'}`,
+      );
+    record[field] = new Date(standard).toJSON() ?? time;
+  }
+}

@@ -9,6 +9,7 @@ import {
   headerSchema,
   lineSchema,
   PIECE_BYTES,
+  putTimesInUtc,
   signatureSchema,
   zeroCounts,
   type Header,
@@ -33,6 +34,7 @@ class LineChecker {
     if (text === '') return undefined;
     if (!this.header) {
       this.header = this.readHeader(text);
+      putTimesInUtc(this.header);
       return undefined;
     }
 
@@ -48,17 +50,20 @@ class LineChecker {
     const isStorable =
       fitsIn(MAX_RECORD_BYTES, text) || fitsIn(MAX_RECORD_BYTES, JSON.stringify(line.record));
     if (!isStorable || !this.isInPlace(line)) throw this.refusal();
+    if (line.type !== 'entry') putTimesInUtc(line.record);
     this.counts[line.type] += 1;
     return line;
   }
 
   /** Takes whatever follows the last line break. */
   finish(rest: string): Header {
-    if (!this.hasEnded && parseJson(rest) === undefined) {
-      throw new BackupRefusal(this.header || beginsLikeBackup(rest) ? 'cutOff' : 'otherKind');
-    }
+    const isHalfALine = this.header
+      ? !this.hasEnded && parseJson(rest) === undefined
+      : beginsLikeBackup(rest) && !rest.includes('}');
+    if (isHalfALine) throw new BackupRefusal('cutOff');
     this.take(rest);
-    if (!this.header || !this.hasEnded) throw new BackupRefusal('cutOff');
+    if (!this.header) throw this.refusal();
+    if (!this.hasEnded) throw new BackupRefusal('cutOff');
     return this.header;
   }
 

@@ -10,8 +10,8 @@ const SHARED_FOLDER = 'Shared';
 const CACHE_FOLDERS = [SHARED_FOLDER, 'DocumentPicker', 'Print'];
 
 const A4_POINTS = { width: 595, height: 842 };
-/** For iOS, which does not take its margins from the page's `@page` rule. */
-const MARGIN_POINTS = { top: 42, right: 42, bottom: 42, left: 42 };
+/** 16 mm, for iOS, which does not take its margins from the page's `@page` rule. */
+const MARGIN_POINTS = { top: 45, right: 45, bottom: 45, left: 45 };
 
 /** The file outlives the share sheet, since on Android the receiving app reads it later. */
 function createShared(name: string, extension: string) {

@@ -43,7 +43,7 @@ const failedStatus = (failure: LinkFailure, couldBeDenial = failure === 'maybeDe
 function lessonStatus({ session }: LiveLesson): SimulatorStatus {
   if (session.state === 'connecting') return { state: 'checking' };
   const isLost = session.state === 'reconnecting' || session.endReason === 'connection_lost';
-  return isLost ? failedStatus('dropped') : { state: 'online' };
+  return isLost ? failedStatus('unreachable') : { state: 'online' };
 }
 
 const sameAddress = (a: Simulator, b: Simulator | undefined) => !!b && addressKey(a) === addressKey(b);
@@ -90,8 +90,9 @@ export function createStatusStore(deps: StatusDeps) {
       if (lesson) {
         probes.stop(lesson.simulator);
         show(lesson.simulator, lessonStatus(lesson));
-      } else if (refusal) show(refusal.request.simulator, failedStatus(refusal.failure));
-      else if (before.lesson?.session.state === 'connecting') show(before.lesson.simulator, undefined);
+      } else if (before.lesson?.session.state === 'connecting') {
+        show(before.lesson.simulator, refusal ? failedStatus(refusal.failure) : undefined);
+      } else if (refusal?.failure === 'busy') show(refusal.request.simulator, { state: 'busy' });
     });
 
     return {

@@ -5,17 +5,16 @@ import { SCENARIO_ASPECTS, type Scenario } from '../../domain/scenario';
 import type { LessonEvent } from '../../domain/schedule';
 import type { Light, Verdict } from '../../domain/vocabulary';
 import { fire } from './firing';
-import { admitChange, record } from './journal';
+import { record } from './journal';
 import type { LessonCommand } from './liveLesson';
 import { pause, resume } from './pausing';
 import { afterFiring, without } from './standing';
 import { notify, send, updateSession, type Step } from './state';
 
-const admitEvent = (step: Step, event: LessonEvent) =>
-  !(step.lesson.paused && event.type === 'disturbance') && admitChange(step);
+const canFire = (step: Step, event: LessonEvent) => !step.lesson.paused || event.type !== 'disturbance';
 
 function improvise(step: Step, event: LessonEvent | undefined) {
-  if (event && admitEvent(step, event)) fire(step, event, { source: 'manual' });
+  if (event && canFire(step, event)) fire(step, event, { source: 'manual' });
 }
 
 function toggleLight(step: Step, light: Light) {
@@ -30,7 +29,7 @@ function again(step: Step) {
 function setScenario(step: Step, change: Partial<Scenario>) {
   const before = step.lesson.scenario;
   const scenario = { ...before, ...change };
-  if (SCENARIO_ASPECTS.every((aspect) => scenario[aspect] === before[aspect]) || !admitChange(step)) return;
+  if (SCENARIO_ASPECTS.every((aspect) => scenario[aspect] === before[aspect])) return;
   step.lesson.scenario = scenario;
   send(step, { type: 'scenario.set', ...scenario });
   record(step, { type: 'scenario', payload: scenario, source: 'manual' });
@@ -40,7 +39,7 @@ function fireNow(step: Step, eventKey: string) {
   const { lesson } = step;
   const missed = lesson.missed.find(({ key }) => key === eventKey);
   const scheduled = missed ?? lesson.upcoming.find(({ key }) => key === eventKey);
-  if (!scheduled || !admitEvent(step, scheduled.event)) return;
+  if (!scheduled || !canFire(step, scheduled.event)) return;
   if (missed) lesson.missed = without(lesson.missed, eventKey);
   else lesson.upcoming = afterFiring(lesson, scheduled, lesson.session.elapsedSec);
   fire(step, scheduled.event, { source: 'manual', eventKey });

@@ -70,8 +70,6 @@ export type LessonNotice =
   | { type: 'cue'; before: 'event' | 'end' }
   | { type: 'marked'; mark: Mark }
   | { type: 'marksFull' }
-  /** A change by hand was refused, since the session has had its `max`. The plan, Pause and End go on. */
-  | { type: 'logFull'; max: number }
   | { type: 'simulatorError'; text: string }
   | { type: 'saveFailed'; fault: StorageFault }
   /** `stopByHand`: no `end` could be sent, so the simulator may still be driving. */

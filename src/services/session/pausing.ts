@@ -1,4 +1,4 @@
-import { recordPause } from './journal';
+import { record } from './journal';
 import { sendPauseState } from './orders';
 import { finishResyncIfPaused } from './recovery';
 import { isCutOff, type Step } from './state';
@@ -9,12 +9,7 @@ export function pause(step: Step, reason?: 'background' | 'relaunch') {
   if (step.lesson.paused) return;
   step.lesson.paused = true;
   if (!isCutOff(step)) sendPauseState(step);
-  recordPause(
-    step,
-    reason
-      ? { type: 'pause', payload: { reason }, source: 'system' }
-      : { type: 'pause', payload: {}, source: 'manual' },
-  );
+  record(step, { type: 'pause', payload: reason ? { reason } : {}, source: reason ? 'system' : 'manual' });
   finishResyncIfPaused(step);
 }
 
@@ -23,7 +18,7 @@ export function resume(step: Step) {
   step.lesson.paused = false;
   step.quietSince = step.now;
   sendPauseState(step);
-  recordPause(step, { type: 'resume', payload: {}, source: 'manual' });
+  record(step, { type: 'resume', payload: {}, source: 'manual' });
 }
 
 /** The app is the scheduler, and a phone is about to suspend it. */

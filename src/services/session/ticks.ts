@@ -1,6 +1,7 @@
 import { durationSec } from '../../domain/plan';
 import { endLesson } from './ending';
 import { fireDue, missDisturbancesUpTo } from './firing';
+import { finishResync } from './recovery';
 import { notify, updateSession, type Step } from './state';
 import { CLOCK_JUMP_SEC, END_CUE_SEC, EVENT_CUE_SEC, SILENCE_MS } from './timings';
 
@@ -36,6 +37,7 @@ export function followTick(step: Step, tickSec: number) {
   const second = Math.max(lesson.shownSec, lesson.session.elapsedSec);
   if (second >= durationSec(lesson.session.planSnapshot)) return endLesson(step, 'completed');
   if (second > lesson.session.elapsedSec) updateSession(step, { elapsedSec: second });
+  finishResync(step);
 
   // The killed app may have seen the time leap this far, well past its saved cursor.
   if (step.isRelaunched) missDisturbancesUpTo(step, second);

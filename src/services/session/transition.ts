@@ -7,7 +7,7 @@ import { endLesson } from './ending';
 import { recordError } from './journal';
 import type { LiveLesson } from './liveLesson';
 import { enterBackground, returnToForeground } from './pausing';
-import { dropLink, finishResync, redialOrGiveUp, resync, resyncAfterRestart } from './recovery';
+import { dropLink, redialOrGiveUp, resync, resyncAfterRestart } from './recovery';
 import { beforeStart } from './starting';
 import { isBeforeStart, isCutOff, isoTime, isResyncing, updateSession } from './state';
 import type { Effect, LessonInput, LessonState, Step } from './state';
@@ -25,10 +25,7 @@ function hear(step: Step, message: SimulatorMessage) {
   if (message.type === 'start.ack') resyncAfterRestart(step);
   else if (isBusy(message) && isResyncing(step)) dropLink(step);
   else if (message.type === 'error') recordError(step, message);
-  else if (message.type === 'tick' && step.phase !== 'restarting') {
-    finishResync(step);
-    followTick(step, message.elapsedSec);
-  }
+  else if (message.type === 'tick' && step.phase !== 'restarting') followTick(step, message.elapsedSec);
 }
 
 function afterStart(step: Step, input: LessonInput) {

@@ -59,6 +59,11 @@ export class StandInSimulator extends EventEmitter<{ change: []; message: [comma
     this.changed();
   }
 
+  /** Sends the controller any message, such as an error. */
+  tell(message: object) {
+    if (this.controller) this.say(this.controller, message);
+  }
+
   drop() {
     for (const peer of [...this.peers]) {
       this.release(peer);

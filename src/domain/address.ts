@@ -8,7 +8,8 @@ export interface Address {
   port: number;
 }
 
-const LABEL = /^[a-z\d]([a-z\d-]{0,61}[a-z\d])?$/i;
+/** URL parsers decode a label that begins `xn--`, and throw when they cannot. */
+const LABEL = /^(?!xn--)[a-z\d]([a-z\d-]{0,61}[a-z\d])?$/i;
 const MAX_HOST_LENGTH = 253;
 
 const isPort = (port: number) => Number.isInteger(port) && port >= LIMITS.port.min && port <= LIMITS.port.max;

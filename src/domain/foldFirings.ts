@@ -26,26 +26,26 @@ function foldSeconds(seconds: readonly number[], planned: readonly Timing[]): Ti
       .reduce((longest, run) => (run.repeat > longest.repeat ? run : longest), { atSec, repeat: 0 });
 
   const rows: Timing[] = [];
-  const claimRuns = (
-    starts: readonly number[],
-    minRepeat: number,
-    findRun: (atSec: number, index: number) => Timing,
-  ) =>
-    starts.forEach((atSec, index) => {
-      const run = countAt(atSec) > 0 && findRun(atSec, index);
-      if (!run || run.repeat < minRepeat) return;
-      for (const second of firingTimes(run)) unclaimed.set(second, countAt(second) - 1);
-      rows.push(run);
-    });
+  const claim = (run: Timing, minRepeat: number) => {
+    if (run.repeat < minRepeat) return;
+    for (const second of firingTimes(run)) unclaimed.set(second, countAt(second) - 1);
+    rows.push(run);
+  };
 
   // The plan's own repeats go first. A search could cut across them and need more rows than the plan did.
-  for (const row of planned) {
-    const { repeat, intervalSec = 0 } = row;
-    claimRuns(firingTimes(row), 1, (atSec, firing) => runFrom(atSec, intervalSec, repeat - firing));
+  for (const { atSec, repeat, intervalSec = 0 } of planned) {
+    for (let firing = 0; firing < repeat; firing++) {
+      const second = atSec + firing * intervalSec;
+      if (countAt(second) === 0) continue;
+      const run = runFrom(second, intervalSec, repeat - firing);
+      claim(run, 1);
+      firing += run.repeat;
+    }
   }
   // Any two firings are evenly spaced, so longer runs are taken before a pair can break one up.
-  claimRuns(seconds, 2, longestRunFrom);
-  claimRuns(seconds, 0, longestRunFrom);
+  for (const minRepeat of [2, 0]) {
+    for (const second of seconds) if (countAt(second) > 0) claim(longestRunFrom(second), minRepeat);
+  }
   return rows;
 }
 

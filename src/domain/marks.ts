@@ -31,3 +31,13 @@ export function createMark(verdict: Verdict, atSec: number, log: readonly LogEnt
   }
   return mark;
 }
+
+export interface Tally {
+  good: number;
+  mistakes: number;
+}
+
+export function tallyMarks(marks: readonly Mark[]): Tally {
+  const good = marks.filter((mark) => mark.verdict === 'good').length;
+  return { good, mistakes: marks.length - good };
+}

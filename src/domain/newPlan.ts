@@ -1,5 +1,6 @@
 import { newId } from './ids';
 import { LIMITS } from './limits';
+import { byLatestEdit } from './ordering';
 import type { LessonPlan, PlanDraft } from './plan';
 
 /** Cuts a suggested title to the limit, without leaving half an emoji at its end. */
@@ -14,10 +15,8 @@ export const withNewIds = <Row extends object>(rows: readonly Row[]) =>
 
 /** The draft with the gearbox, language and car of the candidate's latest plan, if they have one. */
 export function withSetupOf(draft: PlanDraft, candidatePlans: readonly LessonPlan[]): PlanDraft {
-  if (candidatePlans.length === 0) return draft;
-  const { gearbox, language, carCode } = candidatePlans.reduce((latest, plan) =>
-    Date.parse(plan.updatedAt) >= Date.parse(latest.updatedAt) ? plan : latest,
-  );
+  const [latest = draft] = [...candidatePlans].sort(byLatestEdit);
+  const { gearbox, language, carCode } = latest;
   return { ...draft, gearbox, language, carCode };
 }
 

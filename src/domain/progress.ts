@@ -1,14 +1,11 @@
 import type { LogEntry } from './log';
-import type { Mark } from './marks';
+import { tallyMarks, type Tally } from './marks';
+import { byLatestStart } from './ordering';
 import { CONDITIONS, SCENARIO_ASPECTS, type Condition } from './scenario';
+import { hazardOf } from './schedule';
 import { drivenSec, type Session } from './session';
 import { sessionTimeline } from './sessionTimeline';
 import { DISTURBANCE_KINDS, LIGHTS, type DisturbanceKind, type Light } from './vocabulary';
-
-interface Tally {
-  good: number;
-  mistakes: number;
-}
 
 export interface Progress extends Tally {
   lessons: number;
@@ -18,14 +15,6 @@ export interface Progress extends Tally {
   hazards: ({ hazard: DisturbanceKind | Light } & Tally)[];
   notDriven: Condition[];
 }
-
-function tally(marks: readonly Mark[]): Tally {
-  const good = marks.filter((mark) => mark.verdict === 'good').length;
-  return { good, mistakes: marks.length - good };
-}
-
-const hazardOf = ({ about }: Mark) =>
-  about?.event.type === 'disturbance' ? about.event.kind : about?.event.light;
 
 /** A session and those that continue it are one lesson, even after the first of them is deleted. */
 function countLessons(sessions: readonly Session[]): number {
@@ -37,7 +26,7 @@ function countLessons(sessions: readonly Session[]): number {
 const latestNote = (sessions: readonly Session[]) =>
   sessions
     .filter((session) => session.note?.trim())
-    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt))[0]
+    .sort(byLatestStart)[0]
     ?.note?.trim();
 
 function conditionsNotDriven(sessions: readonly Session[], logs: readonly (readonly LogEntry[])[]) {
@@ -56,13 +45,15 @@ export function progressOf(
   logs: readonly (readonly LogEntry[])[] = [],
 ): Progress {
   const marks = sessions.flatMap((session) => session.marks ?? []);
+  const marksAbout = (hazard: DisturbanceKind | Light) =>
+    marks.filter(({ about }) => about && hazardOf(about.event) === hazard);
   return {
     lessons: countLessons(sessions),
     drivenSec: sessions.reduce((total, session) => total + drivenSec(session), 0),
-    ...tally(marks),
+    ...tallyMarks(marks),
     lastNote: latestNote(sessions),
     hazards: [...DISTURBANCE_KINDS, ...LIGHTS]
-      .map((hazard) => ({ hazard, ...tally(marks.filter((mark) => hazardOf(mark) === hazard)) }))
+      .map((hazard) => ({ hazard, ...tallyMarks(marksAbout(hazard)) }))
       .filter(({ good, mistakes }) => good + mistakes > 0),
     notDriven: conditionsNotDriven(sessions, logs),
   };

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { disturbanceFields, light } from './fields';
+import { LIMITS } from './limits';
 import { durationSec, type DisturbanceEvent, type PlanTimelines } from './plan';
 
 export const lessonEventSchema = v.variant('type', [
@@ -30,7 +31,9 @@ export const bySchedule = (a: ScheduledEvent, b: ScheduledEvent) =>
 export function firingTimes(row: Pick<DisturbanceEvent, 'atSec' | 'repeat' | 'intervalSec'>): number[] {
   const { atSec, repeat, intervalSec } = row;
   if (intervalSec === undefined) return [atSec];
-  return Array.from({ length: repeat + 1 }, (_, firing) => atSec + firing * intervalSec);
+  // The editor draws a row while it is typed, when its repeat can be any number.
+  const length = Math.min(repeat, LIMITS.repeat.max) + 1;
+  return Array.from({ length }, (_, firing) => atSec + firing * intervalSec);
 }
 
 /** Every event that a plan fires before its end, in firing order. */

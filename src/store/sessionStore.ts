@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import type { Simulator } from '../domain/simulator';
 import { LessonRunner, type LessonDeps } from '../services/session/lessonRunner';
 import type { LessonCommand, LessonNotice, LessonRequest, LiveLesson } from '../services/session/liveLesson';
@@ -30,7 +29,7 @@ export function createSessionStore(deps: LessonDeps) {
     }
 
     const runner = new LessonRunner({ ...deps, notify }, (lesson) => {
-      if (!shallow(lesson, get().lesson)) set(lesson ? { lesson, refusal: null } : { lesson });
+      if (lesson !== get().lesson) set(lesson ? { lesson, refusal: null } : { lesson });
     });
 
     return {

@@ -14,11 +14,11 @@ function deadline(state: LessonState): number {
 }
 
 /**
- * Runs before every input, so that a deadline holds whether or not its timer got to run. A missing pulse
- * means that the app was suspended, and what piled up meanwhile must not be taken for news.
+ * Runs before every input, so that a deadline holds whether or not its timer got to run. A tick or a pulse
+ * is due every second, so a long gap means a suspension, and what piled up in it must not be taken for news.
  */
-export function enforceDeadline(step: Step) {
-  const wasSuspended = step.now - step.steppedAt > SILENCE_MS;
+export function enforceDeadline(step: Step, sinceLastInputMs: number) {
+  const wasSuspended = sinceLastInputMs > SILENCE_MS;
   const isLate = step.now >= deadline(step);
   if (step.phase === 'starting') {
     if (wasSuspended || isLate) abandon(step, wasSuspended ? 'dropped' : 'startFailed');
@@ -33,10 +33,12 @@ export function enforceDeadline(step: Step) {
 
 /** When the session next needs a `time` input, if nothing else comes first. */
 export function nextWake(state: LessonState): number | undefined {
-  const { phase, steppedAt, quietSince } = state;
+  const { phase, now, quietSince } = state;
   if (phase === 'greeting' || phase === 'ready' || phase === 'over') return undefined;
+  const isTicking = phase === 'up' && !state.lesson.paused && state.answerBy === -Infinity;
+  if (isTicking) return deadline(state);
   // In step with the last tick, so that the local clock turns its seconds where the simulator's did.
-  const pulseAt = steppedAt + PULSE_MS - ((steppedAt - quietSince) % PULSE_MS);
+  const pulseAt = now + PULSE_MS - ((now - quietSince) % PULSE_MS);
   const others = isCutOff(state) ? [state.redialAt, state.giveUpAt] : [deadline(state)];
-  return Math.min(pulseAt, ...others.filter((time) => time > steppedAt));
+  return Math.min(pulseAt, ...others.filter((time) => time > now));
 }

@@ -18,7 +18,7 @@ function stateOf(session: Session, log: LogEntry[], simulator: Simulator, phase:
   return {
     lesson: { session, log, simulator, ...standingOf(session, log), ...shown },
     phase,
-    steppedAt: now,
+    now,
     inBackground: false,
     answerBy: -Infinity,
     quietSince: now,

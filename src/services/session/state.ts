@@ -25,10 +25,11 @@ export type Phase =
 export interface LessonState {
   lesson: LiveLesson;
   phase: Phase;
-  steppedAt: number;
+  /** The time of the latest input. */
+  readonly now: number;
   inBackground: boolean;
 
-  /** When the `start.ack` or first tick that is being waited for is too late. */
+  /** When the `start.ack` or first tick that is being waited for is too late. A tick clears it. */
   answerBy: number;
   /** The last message or Resume, whichever is later. */
   quietSince: number;
@@ -66,7 +67,6 @@ export type Effect =
  * lies deeper, so the state that it was copied from never changes.
  */
 export interface Step extends LessonState {
-  readonly now: number;
   readonly effects: Effect[];
 }
 

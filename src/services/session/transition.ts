@@ -87,20 +87,24 @@ function saveIfDue(step: Step, before: LiveLesson) {
   step.effects.push({ type: 'save', saved });
 }
 
-export function applyRule(before: LessonState, time: number, rule: (step: Step) => void): Outcome {
-  const step: Step = { ...before, lesson: { ...before.lesson }, now: time, effects: [] };
+function isSame(a: LiveLesson, b: LiveLesson) {
+  return (Object.keys(a) as (keyof LiveLesson)[]).every((field) => a[field] === b[field]);
+}
+
+export function applyRule(before: LessonState, now: number, rule: (step: Step) => void): Outcome {
+  const step: Step = { ...before, lesson: { ...before.lesson }, now, effects: [] };
   rule(step);
   redialOrGiveUp(step);
   present(step);
   saveIfDue(step, before.lesson);
-  const { now, effects, ...state } = step;
-  return { state: { ...state, steppedAt: now }, effects };
+  if (isSame(step.lesson, before.lesson)) step.lesson = before.lesson;
+  return { state: step, effects: step.effects };
 }
 
 /** The live session's every rule. It touches no socket, timer or storage: it returns what is to be done. */
 export function transition(state: LessonState, input: LessonInput, now: number): Outcome {
   return applyRule(state, now, (step) => {
-    enforceDeadline(step);
+    enforceDeadline(step, now - state.now);
     if (input.type === 'greeted') step.lesson.simulator = { ...step.lesson.simulator, ...input.info };
     if (isBeforeStart(step)) beforeStart(step, input);
     else if (step.phase !== 'over') afterStart(step, input);

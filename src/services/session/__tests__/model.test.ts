@@ -7,6 +7,8 @@ import { scripts, type Script } from './scripts';
 
 const LESSONS = Number(process.env.MODEL_LESSONS ?? 1000);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
+/** Writes finish, and the simulator is compared with the console, after each stride of time. */
+const STRIDE_SEC = 1;
 
 /** Plays one script on the real session store, under the eye of the referee. */
 class Play {
@@ -94,10 +96,11 @@ class Play {
   private async pass(seconds: number, goesOn = () => this.rig.state !== undefined) {
     let left = seconds;
     do {
-      await this.rig.wait(Math.min(left, 1)).settle();
+      await this.rig.wait(Math.min(left, STRIDE_SEC)).settle();
       if (this.rig.app.isKilled) await this.relaunchAfter(this.doomedForSec ?? 0);
       this.referee.checkInStep();
-    } while (--left > 0 && goesOn());
+      left -= STRIDE_SEC;
+    } while (left > 0 && goesOn());
   }
 
   private async relaunchAfter(seconds: number) {
@@ -105,7 +108,7 @@ class Play {
     this.doomedForSec = undefined;
     const saved = await rig.kill().wait(seconds).relaunch();
     this.watchApp();
-    if (saved && rig.state) this.referee.excuseUnsaved(saved.cursorSec);
+    if (saved && rig.state) this.referee.noteRelaunch(saved.cursorSec);
     rig.wait(0);
   }
 

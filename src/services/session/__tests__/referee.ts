@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { LogEntry } from '../../../domain/log';
-import { buildSchedule } from '../../../domain/schedule';
+import { buildSchedule, type ScheduledEvent } from '../../../domain/schedule';
 import type { AppMessage } from '../../simulator/wire';
 import type { LiveLesson } from '../liveLesson';
 import type { Rig } from './rig';
@@ -13,9 +13,11 @@ export class Referee {
   tapping?: { eventKey?: string };
   private readonly sentKeys = new Set<string>();
   private readonly schedule;
+  private untraced: ScheduledEvent[] = [];
 
   constructor(private readonly rig: Rig) {
     this.schedule = buildSchedule(rig.plan);
+    rig.simulator.on('change', () => this.excuseUntraced());
   }
 
   /** Called for each launch. */
@@ -39,14 +41,19 @@ export class Referee {
     });
   }
 
-  /**
-   * A limit of sending before saving: an unsaved disturbance far past the saved cursor leaves no trace. It
-   * comes again if it was fired early by hand, or if the simulator takes the lesson back to before it.
-   */
-  excuseUnsaved(savedCursorSec: number) {
+  noteRelaunch(savedCursorSec: number) {
     const { upcoming } = this.rig.lesson;
-    const unsaved = upcoming.filter(({ key, atSec }) => this.sentKeys.has(key) && atSec > savedCursorSec + 6);
-    for (const { key } of unsaved) this.sentKeys.delete(key);
+    this.untraced = upcoming.filter(({ key, atSec }) => this.sentKeys.has(key) && atSec > savedCursorSec + 6);
+  }
+
+  /**
+   * The limit of sending before saving: a disturbance that went out unsaved, far past the saved cursor,
+   * leaves no trace. It comes again if the simulator then stands before it.
+   */
+  private excuseUntraced() {
+    const standsAtSec = this.rig.simulator.drive?.elapsedSec ?? -1;
+    for (const { key, atSec } of this.untraced) if (standsAtSec < atSec) this.sentKeys.delete(key);
+    this.untraced = this.untraced.filter(({ atSec }) => standsAtSec >= atSec);
   }
 
   checkInStep() {

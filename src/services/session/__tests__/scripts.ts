@@ -72,7 +72,7 @@ export const scripts = fc.record({
   plan,
   behaviour,
   moves: fc.array(move, { maxLength: 60, size: 'max' }),
-  runsToTheEnd: fc.boolean(),
+  runsToTheEnd: oneOf(false, false, false, true),
 });
 
 export type Script = typeof scripts extends fc.Arbitrary<infer T> ? T : never;

@@ -31,6 +31,13 @@ export function enforceDeadline(step: Step, sinceLastInputMs: number) {
   }
 }
 
+const MOMENTS = ['answerBy', 'quietSince', 'pauseSentAt', 'redialAt', 'giveUpAt', 'savedAt'] as const;
+
+/** A device's clock that is set back would otherwise put off every deadline and retry by as much. */
+export function followClockBack(step: Step, sinceLastInputMs: number) {
+  if (sinceLastInputMs < 0) for (const moment of MOMENTS) step[moment] += sinceLastInputMs;
+}
+
 /** When the session next needs a `time` input, if nothing else comes first. */
 export function nextWake(state: LessonState): number | undefined {
   const { phase, now, quietSince } = state;

@@ -2,7 +2,7 @@ import { durationSec } from '../../domain/plan';
 import type { SessionState } from '../../domain/vocabulary';
 import { isBusy, type SimulatorMessage } from '../simulator/wire';
 import { addMark, removeMark, steer } from './controls';
-import { enforceDeadline } from './deadlines';
+import { enforceDeadline, followClockBack } from './deadlines';
 import { endLesson } from './ending';
 import { recordError } from './journal';
 import type { LiveLesson } from './liveLesson';
@@ -104,6 +104,7 @@ export function applyRule(before: LessonState, now: number, rule: (step: Step) =
 /** The live session's every rule. It touches no socket, timer or storage: it returns what is to be done. */
 export function transition(state: LessonState, input: LessonInput, now: number): Outcome {
   return applyRule(state, now, (step) => {
+    followClockBack(step, now - state.now);
     enforceDeadline(step, now - state.now);
     if (input.type === 'greeted') step.lesson.simulator = { ...step.lesson.simulator, ...input.info };
     if (isBeforeStart(step)) beforeStart(step, input);

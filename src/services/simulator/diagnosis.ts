@@ -32,8 +32,9 @@ const NOT_CONNECTED = /^Failed to connect to/;
 /** The cause, where the evidence leaves no doubt that the device's own network is not to blame. */
 function certainCause({ address, opened, heardNonsense, closeReason }: Evidence): LinkFailure | undefined {
   if (!socketUrl(address)) return 'badAddress';
-  if (heardNonsense || NOT_A_WEBSOCKET.test(closeReason ?? '')) return 'notASimulator';
+  if (heardNonsense) return 'notASimulator';
   if (opened) return closeReason === undefined ? 'timedOut' : 'dropped';
+  if (NOT_A_WEBSOCKET.test(closeReason ?? '')) return 'notASimulator';
   return REFUSED.test(closeReason ?? '') ? 'refused' : undefined;
 }
 

@@ -5,6 +5,7 @@ import { Referee } from './referee';
 import { Rig } from './rig';
 import { scripts, type Script } from './scripts';
 
+// For a longer run: MODEL_LESSONS=100000 MODEL_SEED=2 npx jest model.test
 const LESSONS = Number(process.env.MODEL_LESSONS ?? 1000);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 /** Writes finish, and the simulator is compared with the console, after each stride of time. */

@@ -33,7 +33,8 @@ export class Referee {
       assert(!isStopped, 'a disturbance was sent while paused');
       assert(app.lagMs <= 4000, 'a disturbance was sent on a tick that had piled up');
       if (!this.tapping) planned.push(message);
-      else if (this.tapping.eventKey) this.countSent(this.tapping.eventKey);
+      const tapped = this.tapping?.eventKey;
+      if (tapped && !this.untraced.some(({ key }) => key === tapped)) this.countSent(tapped);
     });
     app.store.subscribe(({ lesson }) => {
       isOver ||= !lesson;
@@ -48,7 +49,7 @@ export class Referee {
 
   /**
    * The limit of sending before saving: a disturbance that went out unsaved, far past the saved cursor,
-   * leaves no trace. It comes again if the simulator then stands before it.
+   * leaves no trace. It comes again if the instructor fires it, or the simulator then stands before it.
    */
   private excuseUntraced() {
     const standsAtSec = this.rig.simulator.drive?.elapsedSec ?? -1;

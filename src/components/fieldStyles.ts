@@ -7,9 +7,10 @@ export const useFieldStyles = themedStyles((theme) => ({
     borderRadius: 10,
     borderWidth: 1,
     borderColor: theme.outline,
+    outlineColor: theme.accent,
     backgroundColor: theme.surface,
   },
   text: { fontSize: 16, color: theme.text },
   multiline: { minHeight: 88, paddingVertical: 12, textAlignVertical: 'top' },
-  invalid: { borderColor: theme.error },
+  invalid: { borderColor: theme.error, outlineColor: theme.error },
 }));

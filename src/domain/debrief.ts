@@ -1,5 +1,5 @@
 import type { LogEntry } from './log';
-import type { Mark } from './marks';
+import { tallyMarks, type Mark } from './marks';
 import type { Session } from './session';
 
 export type Moment = { id: string; atSec: number } & ({ entry: LogEntry } | { mark: Mark });
@@ -17,10 +17,10 @@ export function momentsOf({ marks = [] }: Session, log: readonly LogEntry[]): Mo
 /** Whether an entry put something in the driver's way: a disturbance, or a light coming on. */
 export const isHazard = (entry: LogEntry) => entry.type === 'disturbance' || entry.type === 'failure_on';
 
-export function tallyOf({ marks = [] }: Session, log: readonly LogEntry[]) {
-  const good = marks.filter((mark) => mark.verdict === 'good').length;
-  return { events: log.filter(isHazard).length, good, mistakes: marks.length - good };
-}
+export const tallyOf = ({ marks = [] }: Session, log: readonly LogEntry[]) => ({
+  events: log.filter(isHazard).length,
+  ...tallyMarks(marks),
+});
 
 /** How an entry came about. What neither the plan nor the instructor did has no tag. */
 export function tagOf(entry: LogEntry): 'plan' | 'manual' | 'missed' | 'skipped' | undefined {

@@ -377,7 +377,7 @@ export const de: Texts = {
   'refusal.otherKind': 'Die Datei ist keine SimRegia-Sicherung. Nichts wurde geändert.',
   'refusal.damaged': 'Die Datei ist in Zeile {{line}} beschädigt. Nichts wurde geändert.',
   'storage.full':
-    'Der Speicher ist voll, daher ist noch nicht gespeichert. Schaffen Sie Platz oder sichern und löschen Sie alte Übungsfahrten.',
+    'Der Speicher ist voll, daher ist noch nicht gespeichert. Schaffen Sie Platz auf dem Gerät oder sichern und löschen Sie alte Übungsfahrten.',
   'storage.failed':
     'Der Gerätespeicher hat nicht reagiert. Versuchen Sie es erneut oder starten Sie die App neu.',
   'storage.unreadable':

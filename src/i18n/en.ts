@@ -368,7 +368,7 @@ export const en = {
   'refusal.otherKind': 'This file is not a SimRegia backup. Nothing was changed.',
   'refusal.damaged': 'This file is damaged at line {{line}}. Nothing was changed.',
   'storage.full':
-    'The storage is full, so this is not saved yet. Free some space, or back up and delete old sessions.',
+    'The storage is full, so this is not saved yet. Free some space on the device, or back up and delete old sessions.',
   'storage.failed': 'The device’s storage did not respond. Try again, or restart the app.',
   'storage.unreadable':
     'Some stored records could not be read, so this could not be finished. Try again, or restart the app.',

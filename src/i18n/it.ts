@@ -374,7 +374,7 @@ export const it: Texts = {
   'refusal.otherKind': 'Il file non è un backup di SimRegia. Nulla è cambiato.',
   'refusal.damaged': 'Il file è danneggiato alla riga {{line}}. Nulla è cambiato.',
   'storage.full':
-    'La memoria è piena, quindi il salvataggio non è riuscito. Libera spazio, oppure fai un backup ed elimina le sessioni vecchie.',
+    'La memoria è piena, quindi il salvataggio non è riuscito. Libera spazio sul dispositivo, oppure fai un backup ed elimina le sessioni vecchie.',
   'storage.failed': 'La memoria del dispositivo non ha risposto. Riprova o riavvia l’app.',
   'storage.unreadable':
     'Alcuni dati salvati non sono leggibili, quindi l’operazione non è stata completata. Riprova o riavvia l’app.',

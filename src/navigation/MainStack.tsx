@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 import CandidateScreen from '../screens/candidates/CandidateScreen';
@@ -12,7 +13,7 @@ import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
 
 // On by default only on phones. In a browser it keeps hidden tabs out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator<StackRoutes>();
 

@@ -28,7 +28,7 @@ export default function MainTabs() {
         headerShown: false,
         tabBarInactiveTintColor: theme.muted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '700' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import type { OnProgress } from '../services/storage/pacing';
+import { createQueue } from '../services/storage/queue';
 import type { Collection } from '../services/storage/repository';
 import { faultOf, type StorageFault } from '../services/storage/storageError';
 
@@ -21,14 +22,8 @@ export interface CollectionState<Item> {
 export function createCollectionStore<Item extends { id: string }>(
   collection: Omit<Collection<Item>, 'saveAll'>,
 ) {
-  let lastChange: Promise<unknown> = Promise.resolve();
-
-  /** Changes take turns, so that each starts from the result of the one before. */
-  function inTurn(change: () => Promise<void>) {
-    const done = lastChange.then(change, change);
-    lastChange = done;
-    return done;
-  }
+  // Changes take turns, so that each starts from the result of the one before.
+  const inTurn = createQueue();
 
   return createStore<CollectionState<Item>>((set, get) => {
     function mirror(edit: (records: Map<string, Item>) => void) {

@@ -1,4 +1,5 @@
 import { withoutCandidate } from '../domain/session';
+import { ownerOf } from '../services/storage/storedRecord';
 import type { Stores } from './createStores';
 
 export async function deleteCandidate(stores: Stores, id: string, options: { eraseSessions: boolean }) {
@@ -10,7 +11,7 @@ export async function deleteCandidate(stores: Stores, id: string, options: { era
   });
   history.getState().mirror((records) => {
     for (const session of records.values()) {
-      if (session.candidateId !== id) continue;
+      if (ownerOf(session) !== id) continue;
       if (options.eraseSessions) {
         records.delete(session.id);
         recentLogs.delete(session.id);

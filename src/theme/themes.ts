@@ -11,6 +11,8 @@ export interface Theme extends Record<Ink, string> {
   border: string;
   outline: string;
   fill: string;
+  /** For bars. The light theme's warning text is too close to its red to tell the lamps apart. */
+  yellowLamp: string;
   banner: string;
   scrim: string;
   shadow: string;
@@ -35,6 +37,7 @@ export const darkTheme: Theme = {
   error: '#F98080',
   fill: '#D97706',
   onFill: '#0D1527',
+  yellowLamp: '#F59E0B',
   banner: '#78350F',
   onBanner: '#FEF3C7',
   hero: ['#2563EB', '#1E3A8A'],
@@ -77,6 +80,7 @@ export const consoleTheme: Theme = {
   warning: '#FBBF24',
   error: '#FB6B6B',
   fill: '#FF8A3D',
+  yellowLamp: '#FBBF24',
   // The controls never scroll, so their text can only grow so far.
   maxFontScale: 1.3,
 };

@@ -41,6 +41,7 @@ export default function Sheet({ title, guard, children }: Props) {
           backgroundComponent={null}
           animationConfigs={SLIDE}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!guard}
           onClose={close}
           style={styles.sheet}

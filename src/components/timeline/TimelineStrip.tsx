@@ -42,7 +42,7 @@ export default function TimelineStrip({ totalSec, disturbances, failures, withAx
                 {
                   left: percent(atSec, totalSec),
                   width: percent(Math.min(clearAtSec, totalSec) - atSec, totalSec),
-                  backgroundColor: theme[HAZARD_EMBLEMS[light].tone],
+                  backgroundColor: HAZARD_EMBLEMS[light].tone === 'error' ? theme.error : theme.yellowLamp,
                 },
               ]}
             />

@@ -36,5 +36,5 @@ export default function ConsoleHeader({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  state: { fontWeight: '700' },
+  state: { flexShrink: 0, fontWeight: '700' },
 });

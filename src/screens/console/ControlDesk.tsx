@@ -9,6 +9,7 @@ import ConsoleHeader from './ConsoleHeader';
 import CountdownRing from './CountdownRing';
 import DeskLabel from './DeskLabel';
 import DisturbancePad from './DisturbancePad';
+import DoubleTapShield from './DoubleTapShield';
 import EndButton from './EndButton';
 import EventList from './EventList';
 import LightTiles from './LightTiles';
@@ -57,6 +58,7 @@ export default memo(function ControlDesk() {
           <MarksAndPause />
         </View>
       </View>
+      <DoubleTapShield />
     </Screen>
   );
 });

@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import Animated, { ReduceMotion, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { useLessonNotices } from '../../hooks/useLessonNotices';
 import { tint } from '../../theme/themes';
 import { themedStyles } from '../../theme/useTheme';
@@ -12,13 +18,14 @@ const fadeTo = (opacity: number, duration: number) =>
 export default function CuePulse({ before, radius }: { before: 'event' | 'end'; radius: number }) {
   const styles = useStyles();
   const opacity = useSharedValue(0);
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useLessonNotices((notice) => {
     if (notice.type !== 'cue' || notice.before !== before) return;
     opacity.set(
       withSequence(ReduceMotion.Never, fadeTo(1, 250), fadeTo(0.2, 450), fadeTo(1, 250), fadeTo(0, 900)),
     );
   });
-  return <Animated.View style={[StyleSheet.absoluteFill, styles.glow, { opacity, borderRadius: radius }]} />;
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.glow, { borderRadius: radius }, fade]} />;
 }
 
 const useStyles = themedStyles((theme) => ({

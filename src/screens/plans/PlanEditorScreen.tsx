@@ -24,8 +24,14 @@ export default function PlanEditorScreen({ route, navigation }: ScreenProps<'Pla
   const { candidateId, planId, draft, omissions = [] } = route.params;
   const { t } = useTranslation();
   const [defaultValues] = useState(() => planValues(draft));
-  const form = useForm({ resolver: valibotResolver(planForm), defaultValues, shouldFocusError: false });
-  const { openRowId, setOpenRowId, jumpToFirstError } = useOpenRow(form);
+  const form = useForm({
+    resolver: valibotResolver(planForm),
+    defaultValues,
+    shouldFocusError: false,
+    // Otherwise one unreadable field would hide the errors that span fields.
+    criteriaMode: 'all',
+  });
+  const { openRow, setOpenRow, jumpToFirstError } = useOpenRow(form);
   const scrollRef = useAnimatedRef<ScrollView>();
   const isStripPinned = useWindowDimensions().height >= PIN_STRIP_FROM;
 
@@ -54,8 +60,8 @@ export default function PlanEditorScreen({ route, navigation }: ScreenProps<'Pla
           <TimelinePart
             key={timeline}
             timeline={timeline}
-            openRowId={openRowId}
-            onOpenRow={setOpenRowId}
+            openRow={openRow}
+            onOpenRow={setOpenRow}
             scrollRef={scrollRef}
           />
         ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { get, useFormState, type FieldError as FormError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,13 +15,15 @@ import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import type { Emblem } from '../../theme/symbols';
 import { themedStyles } from '../../theme/useTheme';
 import { ROW_FIELDS, usePlanForm, type Timeline } from './planFormContext';
+import type { OpenRow } from './useOpenRow';
 
 export interface RowProps {
   id: string;
   index: number;
   isLast: boolean;
-  isOpen: boolean;
-  onOpen: (id?: string) => void;
+  /** Given while this is the open row. */
+  opened?: OpenRow;
+  onOpen: (row?: OpenRow) => void;
   onMove: (from: number, to: number) => void;
   onRemove: (index: number) => void;
 }
@@ -37,15 +39,21 @@ interface Props extends RowProps {
 
 /** A timeline row: its summary and errors always, and its fields while it is open. */
 export default function RowCard(props: Props) {
-  const { id, index, isLast, isOpen, onOpen, onMove, onRemove, timeline, emblem, title, when, children } =
+  const { id, index, isLast, opened, onOpen, onMove, onRemove, timeline, emblem, title, when, children } =
     props;
   const { t } = useTranslation();
   const styles = useStyles();
   const name = `${timeline}.${index}` as const;
-  const { errors } = useFormState({ control: usePlanForm().control, name });
+  const isOpen = opened !== undefined;
+  const { control, setFocus } = usePlanForm();
+  const { errors } = useFormState({ control, name });
   const messages = ROW_FIELDS.flatMap(
     (field) => (get(errors, `${name}.${field}`) as FormError | undefined)?.message ?? [],
   );
+
+  useEffect(() => {
+    if (opened?.focus) setFocus(opened.focus);
+  }, [opened, setFocus]);
 
   return (
     <Card role="group" aria-label={title} style={[styles.card, messages.length > 0 && styles.invalid]}>
@@ -56,7 +64,7 @@ export default function RowCard(props: Props) {
         <Tappable
           label={facts(title, when)}
           aria-expanded={isOpen}
-          onPress={() => onOpen(isOpen ? undefined : id)}
+          onPress={() => onOpen(isOpen ? undefined : { id })}
           style={layout.fill}
         >
           <Headline leading={<Disc {...emblem} />} title={title} detail={when}>

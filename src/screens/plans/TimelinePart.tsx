@@ -13,21 +13,22 @@ import DisturbanceRow from './DisturbanceRow';
 import FailureRow from './FailureRow';
 import { usePlanForm, type Timeline } from './planFormContext';
 import { useGradualCount } from './useGradualCount';
+import type { OpenRow } from './useOpenRow';
 
 interface Props {
   timeline: Timeline;
-  openRowId?: string;
-  onOpenRow: (id?: string) => void;
+  openRow?: OpenRow;
+  onOpenRow: (row?: OpenRow) => void;
   scrollRef: SortableGridProps<unknown>['scrollableRef'];
 }
 
-export default function TimelinePart({ timeline, openRowId, onOpenRow, scrollRef }: Props) {
+export default function TimelinePart({ timeline, openRow, onOpenRow, scrollRef }: Props) {
   const { t } = useTranslation();
   const { control, getValues, trigger } = usePlanForm();
   // The rows have ids of their own, which the form's keys must not replace.
   const { fields, append, remove, move } = useFieldArray({ control, name: timeline, keyName: 'formKey' });
   const total = fields.length;
-  const shownCount = Math.max(useGradualCount(total), fields.findIndex(({ id }) => id === openRowId) + 1);
+  const shownCount = Math.max(useGradualCount(total), fields.findIndex(({ id }) => id === openRow?.id) + 1);
   const shownIds = useMemo(() => fields.slice(0, shownCount).map(({ id }) => id), [fields, shownCount]);
   const Row = timeline === 'failures' ? FailureRow : DisturbanceRow;
   const isFull = total >= LIMITS.rowsPerTimeline;
@@ -37,7 +38,7 @@ export default function TimelinePart({ timeline, openRowId, onOpenRow, scrollRef
     const row =
       timeline === 'failures' ? failureValues(newFailure(plan)) : disturbanceValues(newDisturbance(plan));
     append(row, { shouldFocus: false });
-    onOpenRow(row.id);
+    onOpenRow({ id: row.id });
   }
 
   const removeRow = useCallback(
@@ -55,13 +56,13 @@ export default function TimelinePart({ timeline, openRowId, onOpenRow, scrollRef
         id={id}
         index={index}
         isLast={index === total - 1}
-        isOpen={id === openRowId}
+        opened={id === openRow?.id ? openRow : undefined}
         onOpen={onOpenRow}
         onMove={move}
         onRemove={removeRow}
       />
     ),
-    [Row, total, openRowId, onOpenRow, move, removeRow],
+    [Row, total, openRow, onOpenRow, move, removeRow],
   );
 
   return (

@@ -1,8 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { get, type FieldErrors, type FieldPath, type UseFormReturn } from 'react-hook-form';
 import type { PlanValues } from '../../domain/forms/planForm';
 import type { PlanDraft } from '../../domain/plan';
 import { ROW_FIELDS, TIMELINES } from './planFormContext';
+
+export interface OpenRow {
+  id: string;
+  /** The row focuses this field itself, since the field exists only once the row has opened. */
+  focus?: FieldPath<PlanValues>;
+}
 
 interface Place {
   path: FieldPath<PlanValues>;
@@ -20,19 +26,13 @@ function placesInOrder(values: PlanValues): Place[] {
 
 /** One row is open at a time. A refused Save opens the row of the first error and focuses its field. */
 export function useOpenRow({ getValues, setFocus }: UseFormReturn<PlanValues, unknown, PlanDraft>) {
-  const [openRowId, setOpenRowId] = useState<string>();
-  const [target, setTarget] = useState<Place>();
-
-  // The field of a closed row exists only after the render that opens it.
-  useEffect(() => {
-    if (target) setFocus(target.path);
-  }, [target, setFocus]);
+  const [openRow, setOpenRow] = useState<OpenRow>();
 
   function jumpToFirstError(errors: FieldErrors<PlanValues>) {
     const first = placesInOrder(getValues()).find(({ path }) => get(errors, path) !== undefined);
-    setOpenRowId(first?.rowId);
-    setTarget(first);
+    if (first?.rowId) setOpenRow({ id: first.rowId, focus: first.path });
+    else if (first) setFocus(first.path);
   }
 
-  return { openRowId, setOpenRowId, jumpToFirstError };
+  return { openRow, setOpenRow, jumpToFirstError };
 }

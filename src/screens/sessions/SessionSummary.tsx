@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Headline from '../../components/Headline';
 import { momentText } from '../../i18n/dates';
 import { facts, tallyFacts } from '../../i18n/phrases';
 import { layout } from '../../theme/metrics';
@@ -17,18 +16,17 @@ export default function SessionSummary({ session, log }: DebriefProps) {
   const gearbox = t(`gearbox.${plan.gearbox}`);
   return (
     <>
-      <Headline
-        title={plan.title}
-        detail={facts(
-          momentText(t, startedAt),
-          simulatorName,
-          gearbox,
-          carLabel,
-          plan.language.toUpperCase(),
-        )}
-      >
-        <EndBadge reason={endReason} />
-      </Headline>
+      <View>
+        <View style={layout.row}>
+          <AppText variant="title" style={layout.fill}>
+            {plan.title}
+          </AppText>
+          <EndBadge reason={endReason} />
+        </View>
+        <AppText variant="detail" ink="muted">
+          {facts(momentText(t, startedAt), simulatorName, gearbox, carLabel, plan.language.toUpperCase())}
+        </AppText>
+      </View>
       <View style={layout.wrap}>
         {tallyFacts(t, session, log).map(({ name, figure, caption }) => (
           <Card key={name} accessible style={styles.tile}>

@@ -13,4 +13,4 @@ export default function EndBadge({ reason }: { reason: EndReason | null }) {
   );
 }
 
-const styles = StyleSheet.create({ room: { maxWidth: '44%' } });
+const styles = StyleSheet.create({ room: { maxWidth: '40%' } });

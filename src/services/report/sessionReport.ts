@@ -3,6 +3,7 @@ import { momentsOf, tagOf, type Moment } from '../../domain/debrief';
 import type { LogEntry } from '../../domain/log';
 import { formatOffset } from '../../domain/offsets';
 import type { Session } from '../../domain/session';
+import { openingScenario } from '../../domain/sessionTimeline';
 import { fullMomentText } from '../../i18n/dates';
 import { i18n, type Translate } from '../../i18n/i18n';
 import {
@@ -39,7 +40,7 @@ function logRow(t: Translate, moment: Moment) {
 
 /** One session as a page to print. It is in the lesson's language, since the candidate reads it. */
 export function sessionReport(session: Session, log: readonly LogEntry[]) {
-  const { planSnapshot: plan, startedAt, simulatorName, endReason, continuedFrom, note } = session;
+  const { planSnapshot: plan, startedAt, simulatorName, endReason, note } = session;
   const t = i18n.getFixedT(plan.language);
   const candidate = candidateText(t, session);
   const title = `${t('report.title')} ${candidate} ${dayjs(startedAt).format('YYYY-MM-DD')}`;
@@ -57,7 +58,7 @@ export function sessionReport(session: Session, log: readonly LogEntry[]) {
           <span>${t('report.title')}</span><span>Sim<b>Regia</b></span>
         </header>
         <h1>${candidate}</h1>
-        <p><b>${plan.title}</b> · ${scenarioText(t, continuedFrom?.scenario ?? plan)}</p>
+        <p><b>${plan.title}</b> · ${scenarioText(t, openingScenario(session))}</p>
         <p class="muted">${facts(fullMomentText(t, startedAt), simulatorName, ending)}</p>
         <dl>${setupFacts(t, session).map(([name, value]) => term(name, value))}</dl>
         <dl class="tally">

@@ -37,15 +37,16 @@ export class LessonRunner {
     if (this.state) this.perform(transition(this.state, input, this.deps.services.clock.now()));
   }
 
-  async recover(simulators: readonly Simulator[]) {
+  async recover(simulators: readonly Simulator[]): Promise<void> {
     const { repository, clock } = this.deps.services;
     const saved = await repository.loadLive();
     if (!saved || saved.session.id === this.state?.lesson.session.id) return;
     const simulator = simulators.find(({ id }) => id === saved.session.simulatorId);
     if (simulator && !this.state && isResumable(saved, clock.now())) {
       this.perform(reopenLesson(saved, simulator, clock.now()));
-    } else {
-      await this.saver.finish(closeLesson(saved));
+    } else if (await this.saver.finish(closeLesson(saved))) {
+      // A launch that could not read its lesson leaves one more behind.
+      await this.recover(simulators);
     }
   }
 

@@ -24,11 +24,12 @@ export class LessonSaver {
     void this.flush();
   }
 
-  /** Resolves after the first try, however that went. */
-  finish(lesson: Finished): Promise<void> {
+  /** Resolves after the first try, and says whether that was enough. */
+  async finish(lesson: Finished): Promise<boolean> {
     if (this.live?.session.id === lesson.session.id) this.live = undefined;
     this.finished.push(lesson);
-    return this.flush();
+    await this.flush();
+    return !this.finished.includes(lesson);
   }
 
   private async flush() {

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStores } from '../../hooks/useStores';
+
+const DOUBLE_TAP_MS = 350;
+
+/** The controls appear under the thumb, where the second half of a double tap on Start must fire nothing. */
+export default function DoubleTapShield() {
+  const { clock } = useStores().services;
+  const [isUp, setUp] = useState(true);
+  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setUp(false)), [clock]);
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}

@@ -2,9 +2,9 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/plugins'],
-  // These packages ship only ES modules.
+  // The first two ship only ES modules, and the sheet has worklets to compile.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(uuid|standard-navigation|'),
+    pattern.replace('(?!(', '(?!(uuid|standard-navigation|@gorhom|'),
   ),
 };
 
@@ -13,10 +13,12 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/__tests__/**/*.test.tsx'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/setup.js'],
 });
 
 module.exports = {
+  // Rendering the whole app for the first time takes a while on two cores.
+  testTimeout: 120_000,
   projects: [
     { ...shared, displayName: 'logic', testMatch: ['**/__tests__/**/*.test.ts'] },
     phone('ios'),

@@ -79,8 +79,8 @@ export class Instructor {
     return download.path();
   }
 
-  async pickBackup(file: Parameters<FileChooser['setFiles']>[0]) {
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('Restore')]);
+  async pickBackup(file: Parameters<FileChooser['setFiles']>[0], button = 'Restore') {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
     await chooser.setFiles(file);
   }
 

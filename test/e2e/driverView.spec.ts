@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { expect, test as base } from '@playwright/test';
 import { WebSocket } from 'ws';
-import type { Command } from '../../test/standins/simulator/commands';
-import { serveStandIn } from '../driverView/serveStandIn';
+import type { Command } from '../standins/simulator/commands';
+import { serveStandIn } from '../../dev/driverView/serveStandIn';
 
 const HELLO: Command = { type: 'hello', protocol: 1, controllerId: 'test' };
 

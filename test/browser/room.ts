@@ -21,6 +21,11 @@ export class Room {
     this.close = undefined;
   }
 
+  /** The Chromium flag that leads 127.0.0.1:7070 here, and so leaves the real port to `npm run dev`. */
+  get asDefaultPort() {
+    return `--host-resolver-rules=MAP 127.0.0.1:7070 127.0.0.1:${this.port}`;
+  }
+
   received<Type extends Command['type']>(type: Type) {
     return this.simulator.received.filter((command): command is CommandOf<Type> => command.type === type);
   }

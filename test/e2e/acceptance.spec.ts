@@ -71,8 +71,7 @@ test('3. Schedule a repeated disturbance', async ({ app, room, openWithPlan }) =
 /** The form keeps port 7070, which this browser leads to the test's own stand-in. */
 const testOn7070 = test.extend({
   async page({ room }, provide) {
-    const args = [`--host-resolver-rules=MAP 127.0.0.1:7070 127.0.0.1:${room.port}`];
-    const browser = await chromium.launch({ ...chromiumOptions(), args });
+    const browser = await chromium.launch({ ...chromiumOptions(), args: [room.asDefaultPort] });
     await provide(await browser.newPage());
     await browser.close();
   },

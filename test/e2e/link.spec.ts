@@ -34,7 +34,7 @@ test('a simulator shows as busy or offline, and can be renamed and deleted', asy
 
   await app.choose('Room 1', 'Edit');
   await app.fill({ Name: 'Basement' });
-  await app.tap('Save');
+  await app.field('Name').press('Enter');
   await app.choose('Basement', 'Delete');
   await app.tap('Delete');
   await expect(app.text('No simulators yet')).toBeVisible();

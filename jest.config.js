@@ -2,9 +2,9 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/plugins'],
-  // The first two ship only ES modules, and the sheet has worklets to compile.
+  // The first three ship only ES modules, and the sheet has worklets to compile.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(uuid|standard-navigation|@gorhom|'),
+    pattern.replace('(?!(', '(?!(uuid|standard-navigation|@iconify-icons|@gorhom|'),
   ),
 };
 

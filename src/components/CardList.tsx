@@ -14,7 +14,6 @@ interface Props<Item> {
 }
 
 interface Row<Item> {
-  key: string;
   heading?: string;
   items: Item[];
 }
@@ -22,25 +21,21 @@ interface Row<Item> {
 /** Rows are laid out this many items at a time, so a list of thousands opens as fast as a short one. */
 const BATCH = 60;
 
-function toRows<Item extends { id: string }>(
-  items: Item[],
-  columns: number,
-  headingOf?: (item: Item) => string,
-) {
+function toRows<Item>(items: Item[], columns: number, headingOf?: (item: Item) => string) {
   const rows: Row<Item>[] = [];
   let lastHeading: string | undefined;
   for (const item of items) {
     const heading = headingOf?.(item);
     const row = rows.at(-1);
-    if (heading !== lastHeading) rows.push({ key: item.id, heading, items: [item] });
+    if (heading !== lastHeading) rows.push({ heading, items: [item] });
     else if (row && row.items.length < columns) row.items.push(item);
-    else rows.push({ key: item.id, items: [item] });
+    else rows.push({ items: [item] });
     lastHeading = heading;
   }
   return rows;
 }
 
-export default function CardList<Item extends { id: string }>(props: Props<Item>) {
+export default function CardList<Item>(props: Props<Item>) {
   const { items, renderCard, headingOf, header, empty } = props;
   const columns = useIsWide() ? 2 : 1;
   const [count, setCount] = useState(BATCH);
@@ -52,12 +47,14 @@ export default function CardList<Item extends { id: string }>(props: Props<Item>
   return (
     <FlatList
       data={rows}
+      // By position, so that a search rewrites the cards on screen and need not build new ones.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item: row }) => (
         <View style={layout.stack}>
           {row.heading !== undefined && <SectionTitle title={row.heading} />}
           <View style={styles.row}>
-            {row.items.map((item) => (
-              <View key={item.id} style={layout.fill}>
+            {row.items.map((item, column) => (
+              <View key={column} style={layout.fill}>
                 {renderCard(item)}
               </View>
             ))}
@@ -69,8 +66,7 @@ export default function CardList<Item extends { id: string }>(props: Props<Item>
       ListHeaderComponentStyle={layout.stack}
       ListEmptyComponent={empty}
       onEndReached={() => count < items.length && setCount(count + BATCH)}
-      windowSize={5}
-      maxToRenderPerBatch={4}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -15,12 +16,16 @@ interface Props<Values extends FieldValues, Output> extends Omit<TextBoxProps, '
   style?: StyleProp<ViewStyle>;
 }
 
+/** What Enter does in a one-line field, in the forms short enough to be saved by it. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
 /** A labelled text field of a form, with its error below. */
 export default function FormField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { control, name, hideError, onLeave, style, ...box } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
+  const submit = useContext(SubmitContext);
   const message = fieldState.error?.message;
   return (
     <FieldLabel label={box.label} style={style}>
@@ -29,6 +34,7 @@ export default function FormField<Values extends FieldValues, Output>(props: Pro
         value={value}
         invalid={fieldState.invalid}
         onChangeText={onChange}
+        onSubmitEditing={submit}
         onBlur={() => {
           onBlur();
           onLeave?.(value);

@@ -1,8 +1,9 @@
 import FontAwesome5 from '@expo/vector-icons/FontAwesome5';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MATERIAL_GLYPHS, type GlyphName } from '../theme/symbols';
+import { SvgXml } from 'react-native-svg';
+import { isMaterial, MATERIAL_GLYPHS } from '../theme/materialGlyphs';
+import type { GlyphName } from '../theme/symbols';
 import { halo, type Ink } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
@@ -34,11 +35,17 @@ export default memo(function Glyph({ name, size = 16, ink = 'text' }: Props) {
       </View>
     );
   }
-  const material = MATERIAL_GLYPHS.find((glyph) => glyph === name);
-  return material ? (
-    <MaterialCommunityIcons aria-hidden name={material} size={size * MATERIAL_SCALE} color={color} />
-  ) : (
-    <FontAwesome5 aria-hidden solid name={name} size={size} color={color} />
+  if (!isMaterial(name)) return <FontAwesome5 aria-hidden solid name={name} size={size} color={color} />;
+  const { width, height, body } = MATERIAL_GLYPHS[name];
+  const side = size * MATERIAL_SCALE;
+  return (
+    <SvgXml
+      aria-hidden
+      xml={`<svg viewBox="0 0 ${width} ${height}">${body}</svg>`}
+      width={side}
+      height={side}
+      color={color}
+    />
   );
 });
 

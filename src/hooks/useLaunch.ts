@@ -14,7 +14,10 @@ export function useLaunch() {
   const hasCandidates = useCandidates((state) => state.loaded);
   const isReady = hasSettings && hasCandidates;
 
-  useEffect(() => attempt(launch(stores)), [attempt, stores]);
+  useEffect(() => {
+    attempt(launch(stores));
+    attempt(stores.services.files.clearShared());
+  }, [attempt, stores]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -3,7 +3,7 @@ import type { Stores } from './createStores';
 
 /** Reads what the first screen needs, picks up an unfinished lesson, and only then reads the bulk. */
 export async function launch(stores: Stores) {
-  const { settings, candidates, simulators, plans, history, session, services } = stores;
+  const { settings, candidates, simulators, plans, history, session } = stores;
   await Promise.all([candidates.getState().load(), settings.getState().load()]);
   await simulators.getState().load();
   try {
@@ -11,7 +11,6 @@ export async function launch(stores: Stores) {
   } finally {
     await plans.getState().load();
     await history.getState().load();
-    await services.files.clearShared();
   }
 }
 

@@ -2,22 +2,11 @@ import type fontAwesome from '@expo/vector-icons/build/vendor/react-native-vecto
 import type { Condition } from '../domain/scenario';
 import type { LessonEvent } from '../domain/schedule';
 import type { DisturbanceKind, EndReason, Light, SessionState, Verdict } from '../domain/vocabulary';
+import type { MaterialGlyph } from './materialGlyphs';
 import type { Tone } from './themes';
 
-/** The symbols that FontAwesome5 lacks. */
-export const MATERIAL_GLYPHS = [
-  'white-balance-sunny',
-  'weather-sunset-up',
-  'weather-sunset-down',
-  'coolant-temperature',
-  'car-brake-alert',
-  'engine',
-  'car-brake-worn-linings',
-  'car-tire-alert',
-] as const;
-
 /** A number draws that many of four rising bars. */
-export type GlyphName = keyof typeof fontAwesome | (typeof MATERIAL_GLYPHS)[number] | 0 | 1 | 2 | 3 | 4;
+export type GlyphName = keyof typeof fontAwesome | MaterialGlyph | 0 | 1 | 2 | 3 | 4;
 
 export interface Emblem {
   glyph: GlyphName;

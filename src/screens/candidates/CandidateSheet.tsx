@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import FormField from '../../components/FormField';
 import type { Candidate } from '../../domain/candidate';
 import { candidateForm } from '../../domain/forms/candidateForm';
 import { newId } from '../../domain/ids';
+import { schemaResolver } from '../../hooks/schemaResolver';
 import { useStores } from '../../hooks/useStores';
 import { isoNow } from '../../services/clock';
 import FormSheet from '../shared/FormSheet';
@@ -16,7 +16,7 @@ export default function CandidateSheet({ candidate }: { candidate?: Candidate })
   // Chosen once, so that a second Save cannot add a twin.
   const [id] = useState(candidate?.id ?? newId);
   const form = useForm({
-    resolver: valibotResolver(candidateForm),
+    resolver: schemaResolver(candidateForm),
     defaultValues: { name: candidate?.name ?? '', notes: candidate?.notes ?? '' },
   });
 

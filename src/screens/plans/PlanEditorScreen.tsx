@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import Banner from '../../components/Banner';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { planForm, planValues } from '../../domain/forms/planForm';
+import { schemaResolver } from '../../hooks/schemaResolver';
 import type { ScreenProps } from '../../navigation/routes';
 import EditorStrip from './EditorStrip';
 import { TIMELINES } from './planFormContext';
@@ -25,11 +25,9 @@ export default function PlanEditorScreen({ route, navigation }: ScreenProps<'Pla
   const { t } = useTranslation();
   const [defaultValues] = useState(() => planValues(draft));
   const form = useForm({
-    resolver: valibotResolver(planForm),
+    resolver: schemaResolver(planForm),
     defaultValues,
     shouldFocusError: false,
-    // Otherwise one unreadable field would hide the errors that span fields.
-    criteriaMode: 'all',
   });
   const { openRow, setOpenRow, jumpToFirstError } = useOpenRow(form);
   const scrollRef = useAnimatedRef<ScrollView>();

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormField from '../../components/FormField';
@@ -6,6 +5,7 @@ import Segmented from '../../components/Segmented';
 import { markForm } from '../../domain/forms/markForm';
 import { createMark, type Mark } from '../../domain/marks';
 import { VERDICTS, type Verdict } from '../../domain/vocabulary';
+import { schemaResolver } from '../../hooks/schemaResolver';
 import FormSheet from '../shared/FormSheet';
 import type { DebriefProps } from './debriefProps';
 
@@ -17,7 +17,7 @@ export default function MarkSheet({
 }: DebriefProps & { onAdd: (mark: Mark) => Promise<void> }) {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: valibotResolver(markForm(session)),
+    resolver: schemaResolver(markForm(session)),
     defaultValues: { verdict: 'good' as Verdict, atSec: '' },
   });
   const { value, onChange } = useController({ control: form.control, name: 'verdict' }).field;

@@ -21,6 +21,7 @@ export default function NoteField({ session }: { session: Session }) {
   const { clock } = useStores().services;
   const editSession = useSessionEdit(session.id);
   const [typed, setTyped] = useState<string>();
+  const [hasSaved, setHasSaved] = useState(false);
   const [failure, setFailure] = useState<string>();
   const note = typed ?? session.note ?? '';
   const isUnsaved = note !== (session.note ?? '');
@@ -31,6 +32,9 @@ export default function NoteField({ session }: { session: Session }) {
     if (!isUnsaved || isTooLong) return !isUnsaved;
     try {
       await editSession(() => ({ note }));
+      // From here the stored note shows, which another screen or a restore may change.
+      setTyped((latest) => (latest === note ? undefined : latest));
+      setHasSaved(true);
       setFailure(undefined);
       return true;
     } catch (error) {
@@ -48,9 +52,7 @@ export default function NoteField({ session }: { session: Session }) {
     ? t('problem.tooLong', { max: LIMITS.sessionNoteLength, length: note.length })
     : failure;
   return (
-    <FieldLabel
-      label={facts(t('sessions.note'), typed !== undefined && !isUnsaved ? t('common.saved') : undefined)}
-    >
+    <FieldLabel label={facts(t('sessions.note'), hasSaved && !isUnsaved ? t('common.saved') : undefined)}>
       <TextBox
         multiline
         label={t('sessions.note')}

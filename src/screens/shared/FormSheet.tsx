@@ -3,6 +3,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import { SubmitContext } from '../../components/FormField';
 import DiscardDialog from '../../components/overlay/DiscardDialog';
 import { useLayer, useOverlay } from '../../components/overlay/overlayContext';
 import Sheet from '../../components/overlay/Sheet';
@@ -34,7 +35,7 @@ export default function FormSheet<Values extends FieldValues, Output>(props: Pro
 
   return (
     <Sheet title={title} guard={isDirty ? () => show(<DiscardDialog onDiscard={close} />) : undefined}>
-      {children}
+      <SubmitContext value={() => void submit()}>{children}</SubmitContext>
       {errors.root?.message !== undefined && (
         <Banner title={t('common.notSaved')} text={errors.root.message} />
       )}

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { DEFAULT_PORT, readHost, type Address } from '../../domain/address';
 import { simulatorForm } from '../../domain/forms/simulatorForm';
 import { newId } from '../../domain/ids';
 import type { Simulator } from '../../domain/simulator';
+import { schemaResolver } from '../../hooks/schemaResolver';
 import { useStores } from '../../hooks/useStores';
 import { isoNow } from '../../services/clock';
 import FormSheet from '../shared/FormSheet';
@@ -17,7 +17,7 @@ export default function SimulatorSheet({ simulator }: { simulator?: Simulator })
   const [id] = useState(simulator?.id ?? newId);
   const { name = '', host = '', port = DEFAULT_PORT } = simulator ?? {};
   const form = useForm({
-    resolver: valibotResolver(simulatorForm),
+    resolver: schemaResolver(simulatorForm),
     defaultValues: { name, host, port: String(port) },
   });
 

@@ -28,6 +28,7 @@ export default function SimulatorsScreen() {
         renderCard={(simulator) => (
           // The screen owns the edit sheet, since a rotation rebuilds the cards.
           <SimulatorCard
+            key={simulator.id}
             simulator={simulator}
             onEdit={() => show(<SimulatorSheet simulator={simulator} />)}
           />

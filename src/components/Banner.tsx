@@ -17,7 +17,7 @@ export default function Banner({ title, text, children }: Props) {
   useAnnouncement(title);
   return (
     <View style={styles.banner}>
-      <AppText role="alert" variant="section" ink="onBanner" numberOfLines={2}>
+      <AppText role="alert" variant="section" ink="onBanner">
         {title}
       </AppText>
       <AppText variant="detail" ink="onBanner">

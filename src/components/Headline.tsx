@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../theme/metrics';
 import AppText from './AppText';
 
@@ -11,12 +11,16 @@ interface Props {
   children?: ReactNode;
 }
 
+/** With large text, what stands at the far end moves below before it squeezes the title further. */
+const LEAST_TEXT_WIDTH = 96;
+
 /** A title over a muted line: the top of every card. */
 export default function Headline({ title, detail, leading, children }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.headline}>
       {leading}
-      <View style={layout.fill}>
+      <View style={[layout.grow, layout.shrink, { flexBasis: LEAST_TEXT_WIDTH * fontScale }]}>
         <AppText variant="title" numberOfLines={2}>
           {title}
         </AppText>
@@ -30,7 +34,7 @@ export default function Headline({ title, detail, leading, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   // A line that is not known yet keeps its room, so that the list does not jump.
   detail: { minHeight: 18, marginTop: 1 },
 });

@@ -8,7 +8,7 @@ import FieldLabel from './FieldLabel';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** Shown in place of a label that is too long for a segment. */
@@ -35,7 +35,9 @@ export default function Segmented<Value extends string>(props: Props<Value>) {
   const longest = Math.max(...segments.map((segment) => (segment.short ?? segment.label).length));
   const widthOfWords = segments.length * (longest * LETTER_WIDTH * window.fontScale + 4);
   const [width, setWidth] = useState(window.width - 2 * GUTTER);
+  // Words that do not fit give way to their icons or, having none, stand one under the other.
   const iconsOnly = width < widthOfWords && segments.every((segment) => segment.glyph !== undefined);
+  const isStacked = width < widthOfWords && !iconsOnly && window.fontScale > 1;
   const chosenLabel = segments.find((segment) => segment.value === value)?.label;
 
   return (
@@ -43,7 +45,7 @@ export default function Segmented<Value extends string>(props: Props<Value>) {
       <View
         role="radiogroup"
         aria-label={label}
-        style={styles.track}
+        style={[styles.track, !isStacked && styles.abreast]}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         {segments.map((segment) => {
@@ -59,7 +61,7 @@ export default function Segmented<Value extends string>(props: Props<Value>) {
               aria-checked={isChosen}
               disabled={disabled}
               onPress={() => onChange(segment.value)}
-              style={[layout.center, styles.segment, isChosen && styles.chosen]}
+              style={[layout.center, styles.segment, !isStacked && layout.fill, isChosen && styles.chosen]}
             >
               {segment.glyph !== undefined && (
                 <View style={[layout.center, styles.glyph]}>
@@ -81,14 +83,14 @@ export default function Segmented<Value extends string>(props: Props<Value>) {
 
 const useStyles = themedStyles((theme) => ({
   track: {
-    flexDirection: 'row',
     padding: 3,
     borderRadius: 12,
     borderWidth: 1,
     borderColor: theme.border,
     backgroundColor: theme.surface,
   },
-  segment: { flex: 1, paddingVertical: 5, borderRadius: 9, borderWidth: 1, borderColor: 'transparent' },
+  abreast: { flexDirection: 'row' },
+  segment: { paddingVertical: 5, borderRadius: 9, borderWidth: 1, borderColor: 'transparent' },
   chosen: { borderColor: theme.accent, backgroundColor: theme.ground },
   glyph: { height: 23 },
 }));

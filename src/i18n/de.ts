@@ -331,7 +331,6 @@ export const de: Texts = {
   'marks.full': 'Eine Übungsfahrt fasst höchstens {{max}} Bewertungen.',
   'report.title': 'Bericht zur Übungsfahrt',
   'report.timeline': 'Verlauf',
-  'report.marks': 'Bewertungen',
   'report.instructorSignature': 'Unterschrift Fahrlehrer',
   'report.candidateSignature': 'Unterschrift Fahrschüler',
 

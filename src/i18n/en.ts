@@ -324,7 +324,6 @@ export const en = {
   'marks.full': 'A session holds at most {{max}} marks.',
   'report.title': 'Lesson report',
   'report.timeline': 'Timeline',
-  'report.marks': 'Marks',
   'report.instructorSignature': 'Instructor’s signature',
   'report.candidateSignature': 'Candidate’s signature',
 

@@ -329,7 +329,6 @@ export const it: Texts = {
   'marks.full': 'Una sessione contiene al massimo {{max}} valutazioni.',
   'report.title': 'Resoconto della lezione',
   'report.timeline': 'Svolgimento',
-  'report.marks': 'Valutazioni',
   'report.instructorSignature': 'Firma dell’istruttore',
   'report.candidateSignature': 'Firma dell’allievo',
 

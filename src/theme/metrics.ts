@@ -17,9 +17,8 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   middle: { justifyContent: 'center' },
-  // These space an icon button by its glyph, not by its larger touch area.
+  // Lines up a trailing icon button by its glyph, not by its larger touch area.
   bleedRight: { marginRight: -10 },
-  bleedLeft: { marginLeft: -10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   columns: { flexDirection: 'row', gap: 8 },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 8 },

@@ -42,7 +42,7 @@ const TOURS = [
 ] as const;
 
 /** With `PICTURES=<folder>`, every language, theme and size is toured, and each stop is saved as a picture. */
-const { PICTURES } = process.env;
+const PICTURES = String(process.env.PICTURES ?? '');
 const everyTour = (['en', 'it', 'de'] as const).flatMap((language) =>
   ['dark', 'light'].flatMap((appearance) => SIZES.map((size) => ({ language, appearance, size }))),
 );
@@ -87,7 +87,7 @@ test('the console’s controls stay on screen, at full size, through every rotat
   const tiles = await app.page.getByRole('switch').all();
   expect(tiles).toHaveLength(5);
 
-  for (const [width, height] of SIZES) {
+  for (const [width, height] of [...SIZES, [640, 360], [744, 760]] as const) {
     await app.page.setViewportSize({ width, height });
     await expect(app.control('radio', 'Fog')).toHaveCount(Math.min(width, height) > 700 ? 1 : 0);
     await expect(app.control('slider', 'Intensity')).toBeInViewport({ ratio: 0.99 });
@@ -123,7 +123,7 @@ test('a lesson can be run from the keyboard, with reduced motion', async ({
   await press(/^Intensity$/, 'ArrowLeft');
   await press(/^Ball$/, 'Space');
   await expect.poll(() => room.received('disturbance.fire')).toMatchObject([{ kind: 'ball', intensity: 2 }]);
-  expect(room.simulator.drive?.lights).toEqual(['motor']);
+  await expect(app.control('switch', 'Motor')).toBeChecked();
 });
 
 test('the language and the appearance are chosen in Settings, and kept', async ({ app, device, page }) => {

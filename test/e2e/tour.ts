@@ -89,7 +89,7 @@ export async function tour(
   await stop('marked', 'common.undo');
   // A tablet shows the choices all the time.
   if (await app.button(texts['scenario.traffic']).count()) await tap('scenario.traffic');
-  await stop('scenario', 'condition.moderate');
+  await stop('scenario', 'scenario.traffic');
   await tap('condition.light', 'radio');
   room.simulator.behave({ down: true });
   await stop('reconnecting', 'state.reconnecting');

@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { layout } from '../../theme/metrics';
+import { Keyboard, StyleSheet } from 'react-native';
 import Button from '../Button';
 import Dialog from './Dialog';
 import { useLayer } from './overlayContext';
@@ -23,21 +22,23 @@ export default function ConfirmDialog(props: Props) {
   const { close } = useLayer();
   // An open keyboard would cover the answers.
   useEffect(() => Keyboard.dismiss(), []);
+  const answers = (
+    <>
+      <Button label={cancelLabel ?? t('common.cancel')} onPress={close} style={styles.answer} />
+      <Button
+        kind={kind}
+        label={confirmLabel}
+        style={styles.answer}
+        onPress={() => {
+          close();
+          onConfirm();
+        }}
+      />
+    </>
+  );
   return (
-    <Dialog title={title} message={message}>
+    <Dialog title={title} message={message} answers={answers}>
       {children}
-      <View style={layout.wrap}>
-        <Button label={cancelLabel ?? t('common.cancel')} onPress={close} style={styles.answer} />
-        <Button
-          kind={kind}
-          label={confirmLabel}
-          style={styles.answer}
-          onPress={() => {
-            close();
-            onConfirm();
-          }}
-        />
-      </View>
     </Dialog>
   );
 }

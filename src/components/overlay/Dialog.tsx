@@ -11,10 +11,12 @@ interface Props {
   message?: string;
   /** Cannot be dismissed: for work that must not be interrupted. */
   locked?: boolean;
-  children: ReactNode;
+  /** They stay in view when the rest scrolls. */
+  answers?: ReactNode;
+  children?: ReactNode;
 }
 
-export default function Dialog({ title, message, locked, children }: Props) {
+export default function Dialog({ title, message, locked, answers, children }: Props) {
   const { titleId, close, onDismiss } = useLayer();
   useEffect(() => onDismiss(() => !locked && close()), [onDismiss, locked, close]);
   return (
@@ -22,13 +24,14 @@ export default function Dialog({ title, message, locked, children }: Props) {
       {/* A tap outside does nothing, so the second half of a double tap cannot answer the question. */}
       <Scrim />
       <Card style={styles.card}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText id={titleId} role="heading" variant="heading">
             {title}
           </AppText>
           {message !== undefined && <AppText ink="muted">{message}</AppText>}
           {children}
         </ScrollView>
+        {answers && <View style={[layout.wrap, styles.answers]}>{answers}</View>}
       </Card>
     </View>
   );
@@ -37,5 +40,6 @@ export default function Dialog({ title, message, locked, children }: Props) {
 const styles = StyleSheet.create({
   frame: { padding: 20 },
   card: { width: '100%', maxWidth: 420, maxHeight: '90%', padding: 0, borderRadius: 18 },
+  answers: { paddingHorizontal: 20, paddingBottom: 20 },
   content: { gap: 14, padding: 20 },
 });

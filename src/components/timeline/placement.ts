@@ -3,13 +3,19 @@ export const percent = (seconds: number, totalSec: number) => `${(seconds / tota
 /** About one icon's width on the narrowest strip. */
 const ICON_SHARE = 0.055;
 
-/** The moments, given in time order, that have room for an icon of their own. */
+/** Up to this many moments, one that follows closely on another steps aside and keeps its icon. */
+const FEW = 12;
+
+/** The moments, given in time order, that have room for an icon, each at the second where it is drawn. */
 export function withRoom<Moment extends { atSec: number }>(moments: readonly Moment[], totalSec: number) {
+  const iconSec = totalSec * ICON_SHARE;
+  const slackSec = moments.length <= FEW ? iconSec : 0;
   let freeFromSec = 0;
-  return moments.filter(({ atSec }) => {
-    if (atSec < freeFromSec) return false;
-    freeFromSec = atSec + totalSec * ICON_SHARE;
-    return true;
+  return moments.flatMap((moment) => {
+    const atSec = Math.max(moment.atSec, freeFromSec);
+    if (atSec > Math.min(moment.atSec + slackSec, totalSec)) return [];
+    freeFromSec = atSec + iconSec;
+    return { ...moment, atSec };
   });
 }
 

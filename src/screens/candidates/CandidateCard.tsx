@@ -33,8 +33,10 @@ export default memo(function CandidateCard({ candidate: { id, name } }: { candid
     >
       <Card style={[layout.grow, layout.middle]}>
         <Headline leading={<Disc letters={initials(name)} />} title={name} detail={detail}>
-          {plans !== undefined && <Badge text={plans} tone="accent" />}
-          <Glyph name="chevron-right" size={14} ink="muted" />
+          <View style={layout.row}>
+            {plans !== undefined && <Badge text={plans} tone="accent" />}
+            <Glyph name="chevron-right" size={14} ink="muted" />
+          </View>
         </Headline>
       </Card>
     </Tappable>

@@ -28,9 +28,11 @@ export default memo(function ControlDesk() {
   const hasLink = useLesson(isLinked);
   const keyRow = [styles.keyRow, hasTwoPanes ? layout.fill : { height: keyHeight }];
   const header = (
-    <ConsoleHeader>
-      <EndButton />
-    </ConsoleHeader>
+    <View style={isTablet && styles.roomyHeader}>
+      <ConsoleHeader>
+        <EndButton />
+      </ConsoleHeader>
+    </View>
   );
 
   return (
@@ -66,6 +68,7 @@ export default memo(function ControlDesk() {
 const styles = StyleSheet.create({
   desk: { flex: 1, gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
   roomy: { columnGap: 24, paddingHorizontal: 24, paddingBottom: 24 },
+  roomyHeader: { paddingHorizontal: 12, paddingVertical: 8 },
   panes: { flexDirection: 'row', columnGap: 12 },
   pane: { gap: 8 },
   overview: { flex: 4 },

@@ -9,4 +9,4 @@ export default function DeskLabel({ text }: { text: string }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { marginTop: 10, textTransform: 'uppercase' } });
+const styles = StyleSheet.create({ label: { flexShrink: 0, marginTop: 10, textTransform: 'uppercase' } });

@@ -13,19 +13,21 @@ import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import { eventEmblem } from '../../theme/symbols';
 import { themedStyles } from '../../theme/useTheme';
 import CuePulse from './CuePulse';
+import { useDeskShape } from './useDeskShape';
 import { useDispatch, useLesson } from './useLesson';
 
 export default function NextEventCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
+  const { isCramped } = useDeskShape();
   const next = useLesson(({ upcoming }) => upcoming[0]);
   const plan = useLesson(({ session }) => session.planSnapshot);
   return (
     <Card role="group" aria-label={t('console.nextEvent')} style={styles.card}>
       {next ? (
         <View style={[layout.row, styles.next]}>
-          <Disc {...eventEmblem(next.event)} size={36} />
+          {!isCramped && <Disc {...eventEmblem(next.event)} size={36} />}
           <View accessible style={layout.fill}>
             <TimeUntil atSec={next.atSec} />
             <AppText variant="control" numberOfLines={2}>

@@ -9,6 +9,7 @@ import { layout } from '../../theme/metrics';
 import { CONDITION_GLYPHS } from '../../theme/symbols';
 import { themedStyles } from '../../theme/useTheme';
 import LiveCondition from './LiveCondition';
+import { useDeskShape } from './useDeskShape';
 import { isLinked, useLesson } from './useLesson';
 
 const BUTTON_HEIGHT = 46;
@@ -17,6 +18,7 @@ const BUTTON_HEIGHT = 46;
 export default function ScenarioButtons() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCramped } = useDeskShape();
   const scenario = useLesson((lesson) => lesson.scenario);
   const hasLink = useLesson(isLinked);
   const [openAspect, setOpenAspect] = useState<ScenarioAspect>();
@@ -39,7 +41,7 @@ export default function ScenarioButtons() {
             <AppText variant="control" numberOfLines={1} style={layout.shrink}>
               {condition}
             </AppText>
-            <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} size={9} ink="muted" />
+            {!isCramped && <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} size={9} ink="muted" />}
           </Tappable>
         );
       })}

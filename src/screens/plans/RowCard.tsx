@@ -48,7 +48,7 @@ export default function RowCard(props: Props) {
   const { control, setFocus } = usePlanForm();
   const { errors } = useFormState({ control, name });
   const messages = ROW_FIELDS.flatMap(
-    (field) => (get(errors, `${name}.${field}`) as FormError | undefined)?.message ?? [],
+    (field) => get<FormError | undefined>(errors, `${name}.${field}`)?.message ?? [],
   );
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { momentText } from '../../i18n/dates';
@@ -13,10 +13,11 @@ const INKS = { driven: 'text', events: 'text', good: 'good', mistakes: 'error' }
 export default function SessionSummary({ session, log }: DebriefProps) {
   const { t } = useTranslation();
   const { planSnapshot: plan, startedAt, simulatorName, carLabel, endReason } = session;
+  const { fontScale } = useWindowDimensions();
   const gearbox = t(`gearbox.${plan.gearbox}`);
   return (
     <>
-      <View>
+      <View style={styles.heading}>
         <View style={layout.row}>
           <AppText variant="title" style={layout.fill}>
             {plan.title}
@@ -29,7 +30,7 @@ export default function SessionSummary({ session, log }: DebriefProps) {
       </View>
       <View style={layout.wrap}>
         {tallyFacts(t, session, log).map(({ name, figure, caption }) => (
-          <Card key={name} accessible style={styles.tile}>
+          <Card key={name} accessible style={[styles.tile, { flexBasis: 74 * fontScale }]}>
             <AppText variant="heading" ink={INKS[name]}>
               {figure}
             </AppText>
@@ -44,5 +45,6 @@ export default function SessionSummary({ session, log }: DebriefProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', minWidth: 74, gap: 0, paddingHorizontal: 4, paddingVertical: 9 },
+  heading: { gap: 3 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 0, paddingHorizontal: 4, paddingVertical: 9 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import GlyphButton from '../../components/GlyphButton';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useStores } from '../../hooks/useStores';
-import { sessionReport } from '../../services/report/sessionReport';
+import { reportPage } from '../../services/report/reportPage';
 import type { DebriefProps } from './debriefProps';
 
 export default function ShareReportButton({ session, log, candidate }: DebriefProps) {
@@ -11,7 +11,7 @@ export default function ShareReportButton({ session, log, candidate }: DebriefPr
   const attempt = useAttempt();
 
   function share() {
-    const { title, page } = sessionReport(
+    const { title, page } = reportPage(
       { ...session, candidateName: candidate?.name ?? session.candidateName },
       log,
     );

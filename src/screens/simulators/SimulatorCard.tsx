@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -37,8 +37,8 @@ export default function SimulatorCard({ simulator, onEdit }: { simulator: Simula
     <Card role="group" aria-label={simulator.name} style={layout.grow}>
       <View style={[layout.bleedRight, layout.grow]}>
         <Headline leading={<Disc glyph="desktop" />} title={simulator.name} detail={formatAddress(simulator)}>
-          <SimulatorStatusPill state={status?.state ?? 'checking'} />
-          <View style={layout.bleedLeft}>
+          <View style={styles.statusAndMenu}>
+            <SimulatorStatusPill state={status?.state ?? 'checking'} />
             <RecordMenu
               name={simulator.name}
               actions={[{ glyph: 'pen', label: t('common.edit'), onPress: onEdit }]}
@@ -67,3 +67,5 @@ export default function SimulatorCard({ simulator, onEdit }: { simulator: Simula
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ statusAndMenu: { flexDirection: 'row', alignItems: 'center' } });

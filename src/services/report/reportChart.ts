@@ -4,14 +4,14 @@ import { newCondition } from '../../domain/scenario';
 import type { LogEntry } from '../../domain/log';
 import type { Session } from '../../domain/session';
 import { sessionTimeline } from '../../domain/sessionTimeline';
-import { DISTURBANCE_KINDS, LIGHTS } from '../../domain/vocabulary';
+import { DISTURBANCE_KINDS, LIGHTS, VERDICTS } from '../../domain/vocabulary';
 import type { Translate } from '../../i18n/i18n';
 import { conditionText } from '../../i18n/phrases';
 import { html, type Markup } from './markup';
 
 export const MARK_SIGNS = { good: '✓', mistake: '✗' };
 
-/** The lesson along its time, with a named lane for each hazard, since paper has neither icons nor colour for sure. */
+/** The lesson along its time, with a named lane for each hazard, so that it reads in black and white. */
 export function reportChart(t: Translate, session: Session, log: readonly LogEntry[]): Markup {
   const totalSec = durationSec(session.planSnapshot);
   const { scenarios, disturbances, failures } = sessionTimeline(session, log);
@@ -42,17 +42,16 @@ export function reportChart(t: Translate, session: Session, log: readonly LogEnt
       spans.map((span) => html`<i class="span light" style="${over(span.atSec, span.clearAtSec)}"></i>`),
     );
   });
-  const marks = (session.marks ?? []).map(
-    ({ atSec, verdict }) => html`<b class="${verdict}" style="${at(atSec)}">${MARK_SIGNS[verdict]}</b>`,
-  );
+  const markLanes = VERDICTS.map((verdict) => {
+    const marks = (session.marks ?? []).filter((mark) => mark.verdict === verdict);
+    return lane(
+      t(`verdict.${verdict}`),
+      marks.map(({ atSec }) => html`<b class="${verdict}" style="${at(atSec)}">${MARK_SIGNS[verdict]}</b>`),
+    );
+  });
   const axis = [0, totalSec / 2, totalSec].map((atSec) => html`<span>${formatOffset(atSec)}</span>`);
 
-  const lanes = [
-    lane(t('scenario.title'), stretches),
-    disturbanceLanes,
-    lightLanes,
-    lane(t('report.marks'), marks),
-  ];
+  const lanes = [lane(t('scenario.title'), stretches), disturbanceLanes, lightLanes, markLanes];
   return html`<div class="chart">
     ${lanes}
     <div class="axis muted">${axis}</div>

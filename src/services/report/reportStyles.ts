@@ -117,23 +117,22 @@ export const reportStyles = html`<style>
     display: flex;
     justify-content: space-between;
   }
-  table {
-    width: 100%;
-    border-collapse: collapse;
+  ol {
+    columns: 2;
+    column-gap: 8mm;
+    margin: 0;
+    padding: 0;
+    font-size: 9pt;
   }
-  tr {
+  li {
+    display: flex;
+    gap: 3mm;
+    padding: 0.6mm 0;
     border-bottom: 1px solid ${theme.border};
     break-inside: avoid;
   }
-  td {
-    padding: 0.6mm 0;
-  }
-  td:first-child {
-    width: 16mm;
-  }
-  td:last-child {
-    text-align: right;
-    white-space: nowrap;
+  .what {
+    flex: 1;
   }
   footer {
     display: flex;

@@ -31,15 +31,15 @@ function logRow(t: Translate, moment: Moment) {
     ? `${MARK_SIGNS[moment.mark.verdict]} ${markText(t, moment.mark)}`
     : entryText(t, moment.entry);
   const tag = !isMark && tagOf(moment.entry);
-  return html`<tr>
-    <td class="muted">${formatOffset(moment.atSec)}</td>
-    <td class="${isMark && moment.mark.verdict}">${text}</td>
-    <td class="muted">${tag && t(`eventStatus.${tag}`)}</td>
-  </tr>`;
+  return html`<li>
+    <span class="muted">${formatOffset(moment.atSec)}</span
+    ><span class="what ${isMark && moment.mark.verdict}">${text}</span
+    ><span class="muted">${tag && t(`eventStatus.${tag}`)}</span>
+  </li>`;
 }
 
 /** One session as a page to print. It is in the lesson's language, since the candidate reads it. */
-export function sessionReport(session: Session, log: readonly LogEntry[]) {
+export function reportPage(session: Session, log: readonly LogEntry[]) {
   const { planSnapshot: plan, startedAt, simulatorName, endReason, note } = session;
   const t = i18n.getFixedT(plan.language);
   const candidate = candidateText(t, session);
@@ -72,9 +72,9 @@ export function sessionReport(session: Session, log: readonly LogEntry[]) {
             <p class="note">${note}</p>`
         }
         <h2>${t('log.title')}</h2>
-        <table>
+        <ol>
           ${momentsOf(session, log).map((moment) => logRow(t, moment))}
-        </table>
+        </ol>
         <footer>
           <p>${t('report.instructorSignature')}</p>
           <p>${t('report.candidateSignature')}</p>

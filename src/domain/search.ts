@@ -1,5 +1,5 @@
 /** Drops case, accents and apostrophes, which people type differently or not at all. */
-export const fold = (text: string) =>
+const fold = (text: string) =>
   text
     .toLowerCase()
     .normalize('NFD')

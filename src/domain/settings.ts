@@ -16,7 +16,6 @@ export const settingsSchema = v.object({
   reminderDismissedAt: v.optional(timestamp),
 });
 
-export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const defaultSettings = (): Settings => v.parse(settingsSchema, {});

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { id, integerIn, timestamp } from './fields';
 import { LIMITS } from './limits';
 
-export const carOptionSchema = v.object({ code: v.string(), label: v.string() });
+const carOptionSchema = v.object({ code: v.string(), label: v.string() });
 
 export const simulatorSchema = v.object({
   id,

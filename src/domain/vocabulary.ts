@@ -9,11 +9,6 @@ export const SESSION_STATES = ['connecting', 'ready', 'running', 'paused', 'reco
 export const END_REASONS = ['completed', 'ended_by_instructor', 'connection_lost'] as const;
 export const VERDICTS = ['good', 'mistake'] as const;
 
-export type Gearbox = (typeof GEARBOXES)[number];
-export type LessonLanguage = (typeof LESSON_LANGUAGES)[number];
-export type Weather = (typeof WEATHERS)[number];
-export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
-export type Traffic = (typeof TRAFFIC_LEVELS)[number];
 export type Light = (typeof LIGHTS)[number];
 export type DisturbanceKind = (typeof DISTURBANCE_KINDS)[number];
 export type SessionState = (typeof SESSION_STATES)[number];

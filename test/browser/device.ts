@@ -15,7 +15,7 @@ export class Device {
   }
 
   stored() {
-    return this.page.evaluate(() => ({ ...localStorage }) as Record<string, string>);
+    return this.page.evaluate((): Record<string, string> => ({ ...localStorage }));
   }
 
   /** From here on, time passes only by `page.clock.runFor`. Needs `page.clock.install()` before `open`. */

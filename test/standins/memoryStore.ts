@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../../src/services/storage/keyValueStore';
-import { byteLength, MAX_STORE_BYTES } from '../../src/services/storage/layout';
+import { byteLength, MAX_STORE_BYTES } from '../../src/services/storage/storeFormat';
 
 const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { PickedFile } from '../files/deviceFiles';
-import { fitsIn, MAX_RECORD_BYTES, MAX_STORE_BYTES, MAX_VALUE_BYTES } from '../storage/layout';
+import { fitsIn, MAX_RECORD_BYTES, MAX_STORE_BYTES, MAX_VALUE_BYTES } from '../storage/storeFormat';
 import { Pacer, type OnProgress } from '../storage/pacing';
 import { parseJson } from '../storage/storedRecord';
 import {

@@ -4,7 +4,7 @@ import { simulatorSchema } from '../../domain/simulator';
 import { History } from './history';
 import { KeySpace } from './keySpace';
 import type { KeyValueStore } from './keyValueStore';
-import { KEYS } from './layout';
+import { KEYS } from './storeFormat';
 import { LiveSlots } from './liveSlots';
 import { PagedCollection } from './pagedCollection';
 import { finishRemovals, removeCandidate, removeSession, removeSimulator } from './removals';

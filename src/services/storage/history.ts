@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { logEntrySchema, type LogEntry } from '../../domain/log';
 import { sessionSchema, type Session } from '../../domain/session';
 import type { KeySpace } from './keySpace';
-import { KEYS, pageKey, paginate } from './layout';
+import { KEYS, pageKey, paginate } from './storeFormat';
 import { Pacer } from './pacing';
 import { PagedCollection } from './pagedCollection';
 import { parseJson } from './storedRecord';

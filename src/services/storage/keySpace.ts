@@ -1,5 +1,5 @@
 import type { KeyValueStore } from './keyValueStore';
-import { FORMAT, KEYS, pageKey } from './layout';
+import { FORMAT, KEYS, pageKey } from './storeFormat';
 import { createQueue } from './queue';
 import { StorageError, writeFault } from './storageError';
 

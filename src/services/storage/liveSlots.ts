@@ -3,7 +3,7 @@ import { savedLessonSchema, type SavedLesson } from '../../domain/savedLesson';
 import type { Session } from '../../domain/session';
 import type { History } from './history';
 import type { KeySpace } from './keySpace';
-import { fitsIn, KEYS, MAX_VALUE_BYTES, pageKey } from './layout';
+import { fitsIn, KEYS, MAX_VALUE_BYTES, pageKey } from './storeFormat';
 import { createQueue } from './queue';
 import { asFault, StorageError } from './storageError';
 import { parseJson } from './storedRecord';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { KeySpace } from './keySpace';
-import { fitsIn, MAX_RECORD_BYTES, MAX_VALUE_BYTES, PAGE_BYTES, paginate } from './layout';
+import { fitsIn, MAX_RECORD_BYTES, MAX_VALUE_BYTES, PAGE_BYTES, paginate } from './storeFormat';
 import { Pacer, type OnProgress } from './pacing';
 import { Page, parseItems } from './page';
 import { checkItems, joinPages, type CheckedPage } from './pageCheck';

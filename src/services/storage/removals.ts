@@ -4,7 +4,7 @@ import { withoutCandidate, type Session } from '../../domain/session';
 import type { Simulator } from '../../domain/simulator';
 import type { History } from './history';
 import type { KeySpace } from './keySpace';
-import { KEYS } from './layout';
+import { KEYS } from './storeFormat';
 import type { LiveSlots } from './liveSlots';
 import type { PagedCollection } from './pagedCollection';
 import { asFault, faultOf, StorageError } from './storageError';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defaultSettings, settingsSchema, type Settings } from '../../domain/settings';
 import type { KeySpace } from './keySpace';
-import { KEYS } from './layout';
+import { KEYS } from './storeFormat';
 import { createQueue } from './queue';
 import { StorageError } from './storageError';
 import { parseJson } from './storedRecord';

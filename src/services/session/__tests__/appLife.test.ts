@@ -1,4 +1,4 @@
-import { KEYS } from '../../storage/layout';
+import { KEYS } from '../../storage/storeFormat';
 import { ball, brakes, inBrief, Rig } from './rig';
 
 describe.each([{ timersFirst: true }, { timersFirst: false }])('waking with %o', (order) => {

@@ -1,4 +1,4 @@
-import { byteLength, MAX_VALUE_BYTES } from '../../storage/layout';
+import { byteLength, MAX_VALUE_BYTES } from '../../storage/storeFormat';
 import type { LessonCommand } from '../liveLesson';
 import { ball, brakes, Rig } from './rig';
 

@@ -19,6 +19,7 @@ const phone = (platform) => ({
 module.exports = {
   // Rendering the whole app for the first time takes a while on two cores.
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     { ...shared, displayName: 'logic', testMatch: ['**/__tests__/**/*.test.ts'] },
     phone('ios'),

@@ -1,5 +1,4 @@
 import { newId } from './ids';
-import { LIMITS } from './limits';
 import { durationSec, type DisturbanceEvent, type FailureEvent, type PlanTimelines } from './plan';
 import { buildSchedule } from './schedule';
 import { DISTURBANCE_KINDS, LIGHTS } from './vocabulary';
@@ -7,12 +6,6 @@ import { DISTURBANCE_KINDS, LIGHTS } from './vocabulary';
 const BREATHER_MIN = 2;
 const ROUND_STEPS_SEC = [60, 30, 10, 5];
 const MIDDLE_INTENSITY = 3;
-
-/** The editor's duration may be half typed. A row that fits the shortest lesson fits any. */
-function withUsableDuration(plan: PlanTimelines): PlanTimelines {
-  const { min, max } = LIMITS.durationMin;
-  return { ...plan, durationMin: plan.durationMin >= min ? Math.min(plan.durationMin, max) : min };
-}
 
 function roundMiddle({ fromSec, widthSec }: { fromSec: number; widthSec: number }): number {
   const step = ROUND_STEPS_SEC.find((seconds) => 2 * seconds <= widthSec) ?? 1;
@@ -46,8 +39,7 @@ const unlitAt = (atSec: number, failures: readonly FailureEvent[]) =>
   );
 
 /** A failure that overlaps no other, unless all five lights are already on from start to end. */
-export function newFailure(timelines: PlanTimelines): FailureEvent {
-  const plan = withUsableDuration(timelines);
+export function newFailure(plan: PlanTimelines): FailureEvent {
   const { failures } = plan;
   const atSec = freeTimes(plan).find((second) => unlitAt(second, failures).length > 0) ?? 0;
   const unlit = unlitAt(atSec, failures);
@@ -62,7 +54,7 @@ export function newFailure(timelines: PlanTimelines): FailureEvent {
 }
 
 export function newDisturbance(plan: PlanTimelines): DisturbanceEvent {
-  const [atSec = 0] = freeTimes(withUsableDuration(plan));
+  const [atSec = 0] = freeTimes(plan);
   const kind = leastUsed(
     DISTURBANCE_KINDS,
     plan.disturbances.map((row) => row.kind),

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Disc from '../../components/Disc';

@@ -1,3 +1,4 @@
+import { aSession } from '../../../../test/builders';
 import { KEYS } from '../../storage/storeFormat';
 import { ball, brakes, inBrief, Rig } from './rig';
 
@@ -89,6 +90,16 @@ describe('at launch', () => {
     await rig.tap({ type: 'mark', verdict: 'good' }).settle();
     await rig.kill().wait(15).relaunch();
     expect(await rig.history()).toMatchObject([{ session: { marks: [{ verdict: 'good' }] } }]);
+  });
+
+  test('every unfinished session is ended, however many were left behind', async () => {
+    const rig = new Rig();
+    for (const session of [aSession({ state: 'running' }), aSession({ state: 'paused' })]) {
+      await rig.repository.saveLive({ session, log: [], cursorSec: 0, savedAt: session.startedAt });
+    }
+    await rig.relaunch();
+    expect(await rig.history()).toHaveLength(2);
+    expect(await rig.repository.loadLive()).toBeNull();
   });
 
   test('a live value that cannot be read is reported', async () => {

@@ -1,24 +1,18 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import { aPlan, aSimulator } from '../../../../test/builders';
+import { aDisturbance, aFailure, aPlan, aSimulator } from '../../../../test/builders';
 import { ManualClock } from '../../../../test/standins/manualClock';
 import { MemoryStore } from '../../../../test/standins/memoryStore';
 import type { Behaviour } from '../../../../test/standins/simulator/behaviour';
 import type { Command, CommandOf } from '../../../../test/standins/simulator/commands';
 import { StandInSimulator } from '../../../../test/standins/simulator/standInSimulator';
-import { newId } from '../../../domain/ids';
 import type { LogEntry } from '../../../domain/log';
-import type { DisturbanceEvent, FailureEvent, LessonPlan } from '../../../domain/plan';
+import type { DisturbanceEvent, LessonPlan } from '../../../domain/plan';
 import type { LessonCommand, LessonNotice, LessonRequest } from '../liveLesson';
 import { AppProcess } from './appProcess';
 
-export function ball(atSec: number, more: Partial<DisturbanceEvent> = {}): DisturbanceEvent {
-  return { id: newId(), kind: 'ball', intensity: 3, atSec, repeat: 0, ...more };
-}
-
-export function brakes(atSec: number, clearAtSec?: number): FailureEvent {
-  return { id: newId(), light: 'brakes', atSec, clearAtSec };
-}
+export const ball = (atSec: number, more?: Partial<DisturbanceEvent>) => aDisturbance({ atSec, ...more });
+export const brakes = (atSec: number, clearAtSec?: number) => aFailure({ atSec, clearAtSec });
 
 export const inBrief = (log: readonly LogEntry[]) =>
   log.map(({ atSec, type, source }) => `${atSec} ${type} ${source}`);

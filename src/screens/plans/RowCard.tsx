@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { get, useFormState, type FieldError as FormError } from 'react-hook-form';
+import { useFormState, type FieldError as FormError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
@@ -14,7 +14,7 @@ import { facts, problemText } from '../../i18n/phrases';
 import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import type { Emblem } from '../../theme/symbols';
 import { themedStyles } from '../../theme/useTheme';
-import { ROW_FIELDS, usePlanForm, type Timeline } from './planFormContext';
+import { ROW_FIELDS, usePlanForm, type RowField, type Timeline } from './planFormContext';
 import type { OpenRow } from './useOpenRow';
 
 export interface RowProps {
@@ -47,9 +47,8 @@ export default function RowCard(props: Props) {
   const isOpen = opened !== undefined;
   const { control, setFocus } = usePlanForm();
   const { errors } = useFormState({ control, name });
-  const messages = ROW_FIELDS.flatMap(
-    (field) => get<FormError | undefined>(errors, `${name}.${field}`)?.message ?? [],
-  );
+  const rowErrors: Partial<Record<RowField, FormError>> | undefined = errors[timeline]?.[index];
+  const messages = ROW_FIELDS.flatMap((field) => rowErrors?.[field]?.message ?? []);
 
   useEffect(() => {
     if (opened?.focus) setFocus(opened.focus);

@@ -7,6 +7,7 @@ export type Timeline = (typeof TIMELINES)[number];
 
 /** A row's typed fields, in the order in which they stand. */
 export const ROW_FIELDS = ['atSec', 'clearAtSec', 'repeat', 'intervalSec'] as const;
+export type RowField = (typeof ROW_FIELDS)[number];
 
 export const usePlanForm = () => useFormContext<PlanValues, unknown, PlanDraft>();
 

@@ -21,18 +21,20 @@ export default memo(function SessionCard({ session, candidateName }: Props) {
   const { t } = useTranslation();
   const stack = useStack();
   const { id, planSnapshot, startedAt, endReason } = session;
+  const driven = t('sessions.driven', { time: formatOffset(drivenSec(session)) });
   const title = candidateName ?? planSnapshot.title;
-  const when =
-    candidateName === undefined ? momentText(t, startedAt) : facts(planSnapshot.title, clockText(startedAt));
-  const detail = facts(when, t('sessions.driven', { time: formatOffset(drivenSec(session)) }));
+  const details =
+    candidateName === undefined
+      ? [facts(momentText(t, startedAt), driven)]
+      : [planSnapshot.title, facts(clockText(startedAt), driven)];
   return (
     <Tappable
-      label={facts(title, detail, endReason ? t(`endReason.${endReason}`) : undefined)}
+      label={facts(title, ...details, endReason ? t(`endReason.${endReason}`) : undefined)}
       onPress={() => stack.navigate('Session', { sessionId: id })}
       style={layout.grow}
     >
       <Card style={[layout.grow, layout.middle]}>
-        <Headline title={title} detail={detail}>
+        <Headline title={title} detail={details.join('\n')}>
           <EndBadge reason={endReason} />
         </Headline>
       </Card>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,12 +8,12 @@ import { usePreferredLanguage, usePreferredTheme } from './src/hooks/usePreferen
 import { StoresContext } from './src/hooks/useStores';
 import Shell from './src/navigation/Shell';
 import type { Services } from './src/services/services';
-import { createStores } from './src/store/createStores';
+import { storesFor } from './src/store/stores';
 import { ThemeContext } from './src/theme/useTheme';
 
 export default function App({ services }: { services: Services }) {
   // The stores live above the crash boundary, so a running lesson survives a screen that fails.
-  const [stores] = useState(() => createStores(services));
+  const stores = storesFor(services);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

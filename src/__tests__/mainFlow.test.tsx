@@ -67,6 +67,15 @@ test('the background pauses the lesson and says why, and a glance at the notific
   expect(screen.getByText('Paused: the app went to the background')).toBeOnTheScreen();
 });
 
+test('a screen that the system rebuilds comes back to the same lesson', async () => {
+  const { simulator, mount } = await renderApp({});
+  await startLesson();
+  screen.unmount();
+  await mount();
+  expect(linkState()).toHaveTextContent('Running');
+  expect(simulator.received.at(-1)).toMatchObject({ type: 'start' });
+});
+
 test('each thing feels different, the cue can be switched off, and a lost link is spoken', async () => {
   const { simulator } = await renderApp({
     disturbances: [aDisturbance({ atSec: 8, repeat: 1, intervalSec: 10 })],
@@ -161,9 +170,9 @@ test('on a full disk the lesson warns, runs on, opens its debrief and is saved w
   await tap('Ball');
   expect(screen.getByText(/^The storage is full/)).toBeOnTheScreen();
   expect(simulator.received.at(-1)).toMatchObject({ kind: 'ball' });
-  await tap('End');
-  await tap('End session');
+  for (const name of ['Dismiss', 'End', 'End session']) await tap(name);
   expect(screen.getByText('Ball · 3')).toBeOnTheScreen();
+  expect(screen.getByText(/^The storage is full/)).toBeOnTheScreen();
 
   store.recover();
   await fill({ Note: 'Typed before the retry' });

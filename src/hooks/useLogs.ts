@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { LogEntry } from '../domain/log';
-import type { Stores } from '../store/createStores';
+import type { Stores } from '../store/stores';
 import { useStores } from './useStores';
 
 interface LoadedLogs {

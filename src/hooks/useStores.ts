@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { provided } from '../components/provided';
-import type { Stores } from '../store/createStores';
+import type { Stores } from '../store/stores';
 
 export const StoresContext = createContext<Stores | null>(null);
 

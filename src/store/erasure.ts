@@ -1,6 +1,6 @@
 import { withoutCandidate } from '../domain/session';
 import { ownerOf } from '../services/storage/storedRecord';
-import type { Stores } from './createStores';
+import type { Stores } from './stores';
 
 export async function deleteCandidate(stores: Stores, id: string, options: { eraseSessions: boolean }) {
   const { candidates, plans, history, recentLogs, services } = stores;

@@ -1,5 +1,5 @@
 import type { OnProgress } from '../services/storage/pacing';
-import type { Stores } from './createStores';
+import type { Stores } from './stores';
 
 /** Reads what the first screen needs, picks up an unfinished lesson, and only then reads the bulk. */
 export async function launch(stores: Stores) {

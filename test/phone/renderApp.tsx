@@ -59,10 +59,14 @@ export async function renderApp(plan?: Partial<LessonPlan>, overrides?: Partial<
   }
   const createClient = memoryClients(simulator, systemClock);
   const services = { repository, files, createClient, checkNetwork: checkDeviceNetwork, clock: systemClock };
-  render(<App services={{ ...services, ...overrides }} />);
-  await pass(100);
-  await settle();
-  return { store, files, repository, simulator };
+  const app = <App services={{ ...services, ...overrides }} />;
+  async function mount() {
+    render(app);
+    await pass(100);
+    await settle();
+  }
+  await mount();
+  return { store, files, repository, simulator, mount };
 }
 
 export async function startLesson() {

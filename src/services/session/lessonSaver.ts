@@ -28,6 +28,8 @@ export class LessonSaver {
   async finish(lesson: Finished): Promise<boolean> {
     if (this.live?.session.id === lesson.session.id) this.live = undefined;
     this.finished.push(lesson);
+    // The warning of half an hour ago is forgotten, and closing the app now would lose the lesson.
+    this.hasWarned = false;
     await this.flush();
     return !this.finished.includes(lesson);
   }

@@ -13,7 +13,7 @@ import { createStatusStore } from './statusStore';
 import { createToastStore } from './toastStore';
 
 /** Builds one store per concern over the services, and wires the live session to the records. */
-export function createStores(services: Services) {
+function createStores(services: Services) {
   const { repository, clock } = services;
   const settings = createSettingsStore(repository);
   const simulators = createCollectionStore(repository.simulators);
@@ -62,3 +62,12 @@ export function createStores(services: Services) {
 }
 
 export type Stores = ReturnType<typeof createStores>;
+
+const built = new WeakMap<Services, Stores>();
+
+/** Android may rebuild the whole screen while the app lives on, and a lesson must not get a second runner. */
+export function storesFor(services: Services): Stores {
+  const stores = built.get(services) ?? createStores(services);
+  built.set(services, stores);
+  return stores;
+}

@@ -1,8 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
 import { CARD_GAP, FLOATING_ROOM, GUTTER, layout, LIST_WIDTH } from '../theme/metrics';
 import SectionTitle from './SectionTitle';
 import { useIsWide } from './useIsWide';
+
+// A browser's lists otherwise wait for an idle callback to add rows, and Chromium may give none while scrolling.
+if (Platform.OS === 'web') InteractionManager.setDeadline(10);
 
 interface Props<Item> {
   items: readonly Item[];
@@ -50,7 +53,7 @@ export default function CardList<Item>(props: Props<Item>) {
       // By position, so that a search rewrites the cards on screen and need not build new ones.
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item: row }) => (
-        <View style={layout.stack}>
+        <View style={[layout.stack, styles.spaced]}>
           {row.heading !== undefined && <SectionTitle title={row.heading} />}
           <View style={styles.row}>
             {row.items.map((item, column) => (
@@ -64,7 +67,7 @@ export default function CardList<Item>(props: Props<Item>) {
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={layout.stack}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={<View style={styles.spaced}>{empty}</View>}
       onEndReached={() => count < items.length && setCount(count + BATCH)}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
@@ -79,9 +82,10 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: LIST_WIDTH,
-    gap: CARD_GAP,
     padding: GUTTER,
     paddingBottom: FLOATING_ROOM,
   },
+  // Within each row, since the list would not count a gap between them when it works out what is on screen.
+  spaced: { paddingTop: CARD_GAP },
   row: { flexDirection: 'row', gap: CARD_GAP },
 });

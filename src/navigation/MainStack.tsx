@@ -2,18 +2,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { enableScreens } from 'react-native-screens';
 import CandidateScreen from '../screens/candidates/CandidateScreen';
 import ConsoleScreen from '../screens/console/ConsoleScreen';
 import PlanEditorScreen from '../screens/plans/PlanEditorScreen';
 import SessionScreen from '../screens/sessions/SessionScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import { layout } from '../theme/metrics';
+import { hiddenWhenCovered } from './hiddenWhenCovered';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
-
-// On by default only on phones. In a browser it keeps hidden tabs out of the keyboard's reach.
-if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator<StackRoutes>();
 
@@ -21,9 +18,12 @@ export default memo(function MainStack() {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      screenLayout={hiddenWhenCovered}
       screenOptions={{
         headerShown: false,
         cardStyle: layout.fill,
+        // In a browser, a detached list loses its place.
+        ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
         ...(isMotionReduced && { animation: 'none' }),
       }}
     >

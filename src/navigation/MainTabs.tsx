@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph from '../components/Glyph';
 import CandidatesScreen from '../screens/candidates/CandidatesScreen';
@@ -8,6 +9,7 @@ import SimulatorsScreen from '../screens/simulators/SimulatorsScreen';
 import { TAB_BAR_HEIGHT } from '../theme/metrics';
 import type { GlyphName } from '../theme/symbols';
 import { useTheme } from '../theme/useTheme';
+import { hiddenWhenCovered } from './hiddenWhenCovered';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -24,6 +26,8 @@ export default function MainTabs() {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={hiddenWhenCovered}
+      detachInactiveScreens={Platform.OS !== 'web'}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: theme.muted,

@@ -126,7 +126,9 @@ test('a lost lesson continues where it stood', async ({ app, room, startByHand }
   await expect.poll(() => room.simulator.drive?.lights).toEqual(['drums']);
 });
 
-test('double taps on Test, Start and End do no harm', async ({ app, room, openWithPlan }) => {
+test('double taps on Test, Start and End do no harm', async ({ app, device, room, openWithPlan }) => {
+  room.simulator.behave({ tickMs: null });
+  await app.page.clock.install();
   await openWithPlan();
   await app.tap('Simulators', 'tab');
   await app.button('Test').dblclick();
@@ -136,8 +138,14 @@ test('double taps on Test, Start and End do no harm', async ({ app, room, openWi
   await app.tap('Start session');
   await app.tap('Room 1');
 
-  // Slow enough for the next screen to be under the second tap.
-  for (const name of ['Start', 'End', 'End session']) await app.button(name).dblclick({ delay: 60 });
+  await expect(app.linkState).toHaveText('Ready');
+  await device.stopClock();
+
+  for (const name of ['Start', 'End', 'End session']) {
+    // Slow enough for the next screen to be under the second tap.
+    await app.button(name).dblclick({ delay: 100 });
+    await app.page.clock.runFor(500);
+  }
   expect(await app.logLines()).toEqual([expect.stringContaining('Ended by instructor')]);
   expect(room.simulator.received.filter(({ type }) => type !== 'hello')).toMatchObject([
     { type: 'start' },

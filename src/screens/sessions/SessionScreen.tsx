@@ -13,6 +13,7 @@ import { facts } from '../../i18n/phrases';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteSession } from '../../store/erasure';
 import DeleteDialog from '../shared/DeleteDialog';
+import DoubleTapShield from '../shared/DoubleTapShield';
 import RecordMenu from '../shared/RecordMenu';
 import EventLog from './EventLog';
 import NoteField from './NoteField';
@@ -55,26 +56,29 @@ export default function SessionScreen({ route, navigation }: ScreenProps<'Sessio
   );
 
   return (
-    <Screen kind="page" header={header}>
-      {loaded?.isWhole === false && (
-        <Banner title={t('storage.partialTitle')} text={t('storage.partial', { names: t('log.title') })} />
-      )}
-      {log ? (
-        <TwoColumns
-          first={
-            <>
-              <SessionSummary session={session} log={log} />
-              <SessionChart session={session} log={log} />
-              <NoteField session={session} />
-              <RerunButtons session={session} log={log} candidate={candidate} />
-              <ReplayButtons session={session} log={log} candidate={candidate} />
-            </>
-          }
-          second={<EventLog session={session} log={log} />}
-        />
-      ) : (
-        <Loading />
-      )}
-    </Screen>
+    <>
+      <Screen kind="page" header={header}>
+        {loaded?.isWhole === false && (
+          <Banner title={t('storage.partialTitle')} text={t('storage.partial', { names: t('log.title') })} />
+        )}
+        {log ? (
+          <TwoColumns
+            first={
+              <>
+                <SessionSummary session={session} log={log} />
+                <SessionChart session={session} log={log} />
+                <NoteField session={session} />
+                <RerunButtons session={session} log={log} candidate={candidate} />
+                <ReplayButtons session={session} log={log} candidate={candidate} />
+              </>
+            }
+            second={<EventLog session={session} log={log} />}
+          />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+      <DoubleTapShield />
+    </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/overlay/ConfirmDialog';
 import { useAttempt } from '../../hooks/useAttempt';
+import DoubleTapShield from './DoubleTapShield';
 
 interface Props {
   name: string;
@@ -15,11 +16,14 @@ export default function DeleteDialog({ name, onDelete, ...rest }: Props) {
   const { t } = useTranslation();
   const attempt = useAttempt();
   return (
-    <ConfirmDialog
-      title={t('common.deleteNamed', { name })}
-      confirmLabel={t('common.delete')}
-      onConfirm={() => attempt(onDelete())}
-      {...rest}
-    />
+    <>
+      <ConfirmDialog
+        title={t('common.deleteNamed', { name })}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => attempt(onDelete())}
+        {...rest}
+      />
+      <DoubleTapShield />
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { useStores } from '../../hooks/useStores';
 
 const DOUBLE_TAP_MS = 350;
 
-/** The controls appear under the thumb, where the second half of a double tap on Start must fire nothing. */
+/** Covers controls that have just appeared under the thumb, so the second half of a double tap misses them. */
 export default function DoubleTapShield() {
   const { clock } = useStores().services;
   const [isUp, setUp] = useState(true);

@@ -13,6 +13,8 @@ interface Props<Values extends FieldValues, Output> extends Omit<TextBoxProps, '
   /** For a narrow field whose row shows the message instead. */
   hideError?: boolean;
   onLeave?: (text: string) => void;
+  /** Called for each change while the field shows an error. */
+  onCorrect?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,7 +23,7 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
 /** A labelled text field of a form, with its error below. */
 export default function FormField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  const { control, name, hideError, onLeave, style, ...box } = props;
+  const { control, name, hideError, onLeave, onCorrect, style, ...box } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
@@ -33,7 +35,11 @@ export default function FormField<Values extends FieldValues, Output>(props: Pro
         ref={ref}
         value={value}
         invalid={fieldState.invalid}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          onChange(text);
+          // Asked afresh, since the error may be newer than this render.
+          if (control.getFieldState(name).invalid) onCorrect?.();
+        }}
         onSubmitEditing={submit}
         onBlur={() => {
           onBlur();

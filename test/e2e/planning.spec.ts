@@ -173,6 +173,24 @@ test('rows move and go by their buttons, and keep what was typed in them', async
   expect((await storedPlans(device))[0]?.disturbances).toEqual([ball, TIED_ROWS[0]]);
 });
 
+test('a row and the strip follow each change as it is made', async ({ app, editPlan }) => {
+  await editPlan({ disturbances: TIED_ROWS });
+  await app.openCard('Ball');
+  await app.tap('Call', 'radio');
+  for (const intensity of [3, 4]) {
+    await expect(app.group(`Call · intensity ${intensity}`)).toBeVisible();
+    await app.control('slider', 'Intensity').press('ArrowRight');
+  }
+  await app.fill({ Repeats: '2', 'Interval (s)': '30' });
+
+  await expect(app.group('Call · intensity 5')).toContainText('3 times: 01:00, 01:30, 02:00');
+  await expect(app.control('img', 'Timeline. Disturbances: 5. Failures: 0.')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toBeHidden();
+  await app.tap('Remove row');
+  await app.tap('Add failure');
+  await expect(app.control('img', 'Timeline. Disturbances: 2. Failures: 1.')).toBeVisible();
+});
+
 test('leaving the editor asks only when there are changes', async ({ app, editPlan }) => {
   await editPlan({ disturbances: TIED_ROWS });
   await app.openCard('Ball');

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import FormField from '../../components/FormField';
 import IntensitySlider from '../../components/IntensitySlider';
 import Segmented from '../../components/Segmented';
 import { isReadable, readDisturbance } from '../../domain/forms/planForm';
@@ -13,7 +12,7 @@ import { DISTURBANCE_KINDS } from '../../domain/vocabulary';
 import type { Translate } from '../../i18n/i18n';
 import { layout } from '../../theme/metrics';
 import { HAZARD_EMBLEMS } from '../../theme/symbols';
-import OffsetField from './OffsetField';
+import NumberField from './NumberField';
 import { usePlanForm, useRowValues } from './planFormContext';
 import RowCard, { type RowProps } from './RowCard';
 
@@ -26,7 +25,7 @@ function whenText(t: Translate, row: DisturbanceEvent) {
 
 export default memo(function DisturbanceRow(props: RowProps) {
   const { t } = useTranslation();
-  const { control, setValue, trigger } = usePlanForm();
+  const { setValue } = usePlanForm();
   const name = `disturbances.${props.index}` as const;
   const values = useRowValues('disturbances', props.id);
   if (!values) return null;
@@ -60,20 +59,9 @@ export default memo(function DisturbanceRow(props: RowProps) {
         />
       </View>
       <View style={layout.columns}>
-        <OffsetField name={`${name}.atSec`} label={t('editor.at')} />
-        {(['repeat', 'intervalSec'] as const).map((field) => (
-          <FormField
-            key={field}
-            control={control}
-            name={`${name}.${field}`}
-            label={t(`editor.${field}`)}
-            inputMode="numeric"
-            selectTextOnFocus
-            hideError
-            onLeave={() => void trigger()}
-            style={layout.fill}
-          />
-        ))}
+        <NumberField isOffset hideError name={`${name}.atSec`} label={t('editor.at')} />
+        <NumberField hideError name={`${name}.repeat`} label={t('editor.repeat')} />
+        <NumberField hideError name={`${name}.intervalSec`} label={t('editor.intervalSec')} />
       </View>
     </RowCard>
   );

@@ -10,7 +10,7 @@ import type { Translate } from '../../i18n/i18n';
 import { lightCaption } from '../../i18n/phrases';
 import { layout } from '../../theme/metrics';
 import { HAZARD_EMBLEMS } from '../../theme/symbols';
-import OffsetField from './OffsetField';
+import NumberField from './NumberField';
 import { usePlanForm, useRowValues } from './planFormContext';
 import RowCard, { type RowProps } from './RowCard';
 
@@ -52,8 +52,10 @@ export default memo(function FailureRow(props: RowProps) {
         }}
       />
       <View style={layout.columns}>
-        <OffsetField name={`${name}.atSec`} label={t('editor.at')} />
-        <OffsetField
+        <NumberField isOffset hideError name={`${name}.atSec`} label={t('editor.at')} />
+        <NumberField
+          isOffset
+          hideError
           name={`${name}.clearAtSec`}
           label={t('editor.clearAt')}
           placeholder={t('editor.staysOn')}

@@ -8,11 +8,12 @@ import Segmented from '../../components/Segmented';
 import { GEARBOXES, LESSON_LANGUAGES } from '../../domain/vocabulary';
 import { layout } from '../../theme/metrics';
 import CarField from './CarField';
+import NumberField from './NumberField';
 import { usePlanForm } from './planFormContext';
 
 export default memo(function SetupPart() {
   const { t } = useTranslation();
-  const { control, trigger } = usePlanForm();
+  const { control } = usePlanForm();
   const gearbox = useController({ control, name: 'gearbox' }).field;
   const language = useController({ control, name: 'language' }).field;
   // Two abreast where their words fit.
@@ -39,16 +40,7 @@ export default memo(function SetupPart() {
       </View>
       <View style={layout.columns}>
         <CarField />
-        <FormField
-          control={control}
-          name="durationMin"
-          label={t('editor.duration')}
-          inputMode="numeric"
-          selectTextOnFocus
-          // Marks the rows that a shorter lesson no longer holds.
-          onLeave={() => void trigger()}
-          style={layout.fill}
-        />
+        <NumberField name="durationMin" label={t('editor.duration')} />
       </View>
     </>
   );

@@ -13,8 +13,10 @@ export const usePlanForm = () => useFormContext<PlanValues, unknown, PlanDraft>(
 
 /** Found by id, since the sortable list hands a row its new index only after the form has moved it. */
 export function useRowValues<Name extends Timeline>(timeline: Name, id: string) {
+  type Row = PlanValues[Name][number];
   return useWatch({
     control: usePlanForm().control,
-    compute: (values): PlanValues[Name][number] | undefined => values[timeline].find((row) => row.id === id),
+    name: timeline,
+    compute: (rows) => (rows as Row[]).find((row) => row.id === id),
   });
 }

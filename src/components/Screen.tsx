@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, FLOATING_ROOM, FORM_WIDTH, GUTTER, layout, LIST_WIDTH } from '../theme/metrics';
@@ -17,6 +17,11 @@ interface Props {
 /** Room for a field's error between the field and the keyboard. */
 const KEYBOARD_GAP = 72;
 
+/** Rows may still be settling when Save jumps to an error. On a phone, the scroll view follows the field itself. */
+const keepErrorInView = Platform.select({
+  web: () => document.querySelector('[aria-invalid=true]:focus')?.scrollIntoView({ block: 'center' }),
+});
+
 /** Owns the safe areas, the keyboard and scrolling for every screen. */
 export default function Screen({ kind, header, scrollRef, children }: Props) {
   const styles = useStyles();
@@ -32,6 +37,7 @@ export default function Screen({ kind, header, scrollRef, children }: Props) {
           <KeyboardAwareScrollView
             ref={scrollRef}
             bottomOffset={KEYBOARD_GAP}
+            onContentSizeChange={keepErrorInView}
             keyboardShouldPersistTaps="handled"
           >
             <View style={[styles.content, styles[kind], { paddingBottom: FLOATING_ROOM + insets.bottom }]}>

@@ -1,8 +1,9 @@
 import { newId } from './ids';
 import { LIMITS } from './limits';
+import { byTime } from './ordering';
 import type { DisturbanceEvent } from './plan';
 import { firingTimes } from './schedule';
-import { byTime, type Firing } from './sessionTimeline';
+import type { Firing } from './sessionTimeline';
 
 type Timing = Pick<DisturbanceEvent, 'atSec' | 'repeat' | 'intervalSec'>;
 

@@ -4,11 +4,12 @@ import { LIMITS } from './limits';
 import type { LogEntry } from './log';
 import { REACTION_WINDOW_SEC } from './marks';
 import { copyOfPlan } from './newPlan';
+import { byTime } from './ordering';
 import { durationSec, type PlanTimelines } from './plan';
 import type { Scenario } from './scenario';
 import { firingTimes, type LessonEvent } from './schedule';
 import type { Session } from './session';
-import { byTime, openingScenario, sessionTimeline } from './sessionTimeline';
+import { openingScenario, sessionTimeline } from './sessionTimeline';
 import type { Light } from './vocabulary';
 
 const ROUNDS = 3;

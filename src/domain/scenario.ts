@@ -23,6 +23,9 @@ export const scenarioOf = ({ weather, timeOfDay, traffic }: Scenario): Scenario 
   traffic,
 });
 
+export const isSameScenario = (a: Scenario, b: Scenario) =>
+  SCENARIO_ASPECTS.every((aspect) => a[aspect] === b[aspect]);
+
 /** The condition that sets a scenario apart from the one before it. The first is known by its weather. */
 export const newCondition = (scenario: Scenario, before?: Scenario): Condition =>
   scenario[SCENARIO_ASPECTS.find((aspect) => scenario[aspect] !== before?.[aspect]) ?? 'weather'];

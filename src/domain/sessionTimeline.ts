@@ -1,6 +1,7 @@
 import type { LogEntry } from './log';
+import { byTime } from './ordering';
 import type { DisturbanceEvent, FailureEvent } from './plan';
-import { SCENARIO_ASPECTS, scenarioOf, type Scenario } from './scenario';
+import { isSameScenario, scenarioOf, type Scenario } from './scenario';
 import { startSec, type Session } from './session';
 import type { Light } from './vocabulary';
 
@@ -22,8 +23,6 @@ export interface SessionTimeline {
   failures: FailureSpan[];
 }
 
-export const byTime = (a: { atSec: number }, b: { atSec: number }) => a.atSec - b.atSec;
-
 export const openingScenario = (session: Session) =>
   session.continuedFrom?.scenario ?? scenarioOf(session.planSnapshot);
 
@@ -42,7 +41,7 @@ function scenarioSpans(session: Session, log: readonly LogEntry[]): ScenarioSpan
   const driven: ScenarioSpan[] = [];
   for (const span of chosen.filter(({ fromSec, toSec }) => toSec > fromSec)) {
     const previous = driven.at(-1);
-    if (previous && SCENARIO_ASPECTS.every((aspect) => previous.scenario[aspect] === span.scenario[aspect])) {
+    if (previous && isSameScenario(previous.scenario, span.scenario)) {
       previous.toSec = span.toSec;
     } else {
       driven.push(span);

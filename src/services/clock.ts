@@ -13,4 +13,6 @@ export const systemClock: Clock = {
   },
 };
 
-export const isoNow = (clock: Clock) => new Date(clock.now()).toISOString();
+export const isoTime = (time: number) => new Date(time).toISOString();
+
+export const isoNow = (clock: Clock) => isoTime(clock.now());

@@ -1,6 +1,6 @@
 import { systemClock } from '../../src/services/clock';
 import type { Behaviour } from '../standins/simulator/behaviour';
-import type { Command, CommandOf } from '../standins/simulator/commands';
+import type { Command } from '../standins/simulator/commands';
 import { serveSimulator } from '../standins/simulator/server';
 import { StandInSimulator } from '../standins/simulator/standInSimulator';
 
@@ -27,6 +27,6 @@ export class Room {
   }
 
   received<Type extends Command['type']>(type: Type) {
-    return this.simulator.received.filter((command): command is CommandOf<Type> => command.type === type);
+    return this.simulator.receivedOf(type);
   }
 }

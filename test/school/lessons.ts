@@ -1,6 +1,7 @@
 import type { Candidate } from '../../src/domain/candidate';
 import type { LogEntry } from '../../src/domain/log';
 import { createMark } from '../../src/domain/marks';
+import { byTime } from '../../src/domain/ordering';
 import { durationSec, type LessonPlan } from '../../src/domain/plan';
 import { buildSchedule } from '../../src/domain/schedule';
 import type { Session } from '../../src/domain/session';
@@ -41,7 +42,7 @@ function randomLog(dice: Dice, session: Session, reason: EndReason, length: numb
   });
   const endSource = reason === 'ended_by_instructor' ? 'manual' : 'system';
   return [
-    ...[...planned, ...improvised].sort((a, b) => a.atSec - b.atSec),
+    ...[...planned, ...improvised].sort(byTime),
     { ...at(session.elapsedSec, endSource), type: 'end', payload: { reason } },
   ];
 }

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { byTime } from '../../domain/ordering';
 import { durationSec, type PlanTimelines } from '../../domain/plan';
 import { firingTimes } from '../../domain/schedule';
 import TimelineStrip from './TimelineStrip';
@@ -9,7 +10,7 @@ export default memo(function PlanStrip({ plan, withAxis }: { plan: PlanTimelines
   const disturbances = plan.disturbances
     .flatMap((row) => firingTimes(row).map((atSec) => ({ atSec, kind: row.kind })))
     .filter(({ atSec }) => atSec < totalSec)
-    .sort((a, b) => a.atSec - b.atSec);
+    .sort(byTime);
   const failures = plan.failures.filter((row) => row.atSec < Math.min(totalSec, row.clearAtSec ?? totalSec));
   return (
     <TimelineStrip totalSec={totalSec} disturbances={disturbances} failures={failures} withAxis={withAxis} />

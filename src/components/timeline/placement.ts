@@ -1,3 +1,5 @@
+import { byTime } from '../../domain/ordering';
+
 export const percent = (seconds: number, totalSec: number) => `${(seconds / totalSec) * 100}%` as const;
 
 /** About one icon's width on the narrowest strip. */
@@ -22,7 +24,7 @@ export function withRoom<Moment extends { atSec: number }>(moments: readonly Mom
 /** Sorts spans into as few lanes as keep them from covering each other. There is always one lane. */
 export function toLanes<Span extends { atSec: number; clearAtSec?: number }>(spans: readonly Span[]) {
   const lanes: Span[][] = [[]];
-  for (const span of [...spans].sort((a, b) => a.atSec - b.atSec)) {
+  for (const span of [...spans].sort(byTime)) {
     const free = lanes.find(
       (lane) => lane.length === 0 || (lane.at(-1)?.clearAtSec ?? Infinity) <= span.atSec,
     );

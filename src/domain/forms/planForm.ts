@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { disturbanceFields, light, scenarioFields } from '../fields';
 import { LIMITS } from '../limits';
 import { formatOffset, parseOffset } from '../offsets';
+import { byTime } from '../ordering';
 import type { DisturbanceEvent, FailureEvent, PlanDraft, PlanTimelines } from '../plan';
 import { planProblems } from '../planRules';
 import { toMessage } from '../problem';
@@ -106,8 +107,6 @@ const step = (key: string | number): v.UnknownPathItem => ({
   value: undefined,
 });
 
-const byOffset = (a: { atSec: number }, b: { atSec: number }) => a.atSec - b.atSec;
-
 export const planForm = v.pipe(
   planFields,
   v.rawCheck(({ dataset, addIssue }) => {
@@ -122,8 +121,8 @@ export const planForm = v.pipe(
     return {
       ...values,
       durationMin,
-      failures: failures.sort(byOffset),
-      disturbances: disturbances.sort(byOffset),
+      failures: failures.sort(byTime),
+      disturbances: disturbances.sort(byTime),
     };
   }),
 );

@@ -6,6 +6,7 @@ import Glyph from '../../components/Glyph';
 import MomentLane from '../../components/timeline/MomentLane';
 import { percent } from '../../components/timeline/placement';
 import TimelineStrip from '../../components/timeline/TimelineStrip';
+import { byTime } from '../../domain/ordering';
 import { durationSec } from '../../domain/plan';
 import { newCondition } from '../../domain/scenario';
 import { sessionTimeline } from '../../domain/sessionTimeline';
@@ -31,7 +32,7 @@ export default function SessionChart({ session, log }: DebriefProps) {
       atSec,
       emblem: { ...VERDICT_EMBLEMS[verdict], glyph: MARK_GLYPHS[verdict] },
     }))
-    .sort((a, b) => a.atSec - b.atSec);
+    .sort(byTime);
 
   return (
     <Card style={styles.card}>

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/limits';
 import { sentEvent } from '../../domain/log';
 import { createMark } from '../../domain/marks';
-import { SCENARIO_ASPECTS, type Scenario } from '../../domain/scenario';
+import { isSameScenario, type Scenario } from '../../domain/scenario';
 import type { LessonEvent } from '../../domain/schedule';
 import type { Light, Verdict } from '../../domain/vocabulary';
 import { fire } from './firing';
@@ -29,7 +29,7 @@ function again(step: Step) {
 function setScenario(step: Step, change: Partial<Scenario>) {
   const before = step.lesson.scenario;
   const scenario = { ...before, ...change };
-  if (SCENARIO_ASPECTS.every((aspect) => scenario[aspect] === before[aspect])) return;
+  if (isSameScenario(scenario, before)) return;
   step.lesson.scenario = scenario;
   send(step, { type: 'scenario.set', ...scenario });
   record(step, { type: 'scenario', payload: scenario, source: 'manual' });

@@ -1,8 +1,9 @@
 import { durationSec } from '../../domain/plan';
 import type { EndReason } from '../../domain/vocabulary';
+import { isoTime } from '../clock';
 import { miss, takeDue } from './firing';
 import { record } from './journal';
-import { hangUp, isCutOff, isoTime, notify, send, updateSession, type Step } from './state';
+import { hangUp, isCutOff, notify, send, updateSession, type Step } from './state';
 
 export function endLesson(step: Step, endReason: EndReason) {
   const { lesson } = step;

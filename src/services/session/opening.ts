@@ -3,13 +3,14 @@ import type { LogEntry } from '../../domain/log';
 import type { SavedLesson } from '../../domain/savedLesson';
 import type { Session } from '../../domain/session';
 import type { Simulator } from '../../domain/simulator';
+import { isoTime } from '../clock';
 import { endLesson } from './ending';
 import { missDisturbancesUpTo } from './firing';
 import { recordLink } from './journal';
 import type { LessonRequest } from './liveLesson';
 import { pause } from './pausing';
 import { continuationOf, standingOf } from './standing';
-import { isoTime, type LessonState, type Phase } from './state';
+import { type LessonState, type Phase } from './state';
 import { GIVE_UP_MS, UNSAVED_SEC } from './timings';
 import { applyRule, type Outcome } from './transition';
 

@@ -1,8 +1,9 @@
 import { findCar } from '../../domain/simulator';
+import { isoTime } from '../clock';
 import type { LinkFailure } from '../simulator/linkFailure';
 import { isBusy, type SimulatorMessage } from '../simulator/wire';
 import { sendStart, sendWantedState } from './orders';
-import { hangUp, isoTime, notify, send, updateSession, type LessonInput, type Step } from './state';
+import { hangUp, notify, send, updateSession, type LessonInput, type Step } from './state';
 import { FIRST_TICK_MS } from './timings';
 
 /** Drops a lesson before its `start.ack`, so that no session is created. */

@@ -95,5 +95,3 @@ export function hangUp(step: Step, next: 'waiting' | 'over') {
 export function updateSession({ lesson }: Step, change: Partial<Session>) {
   lesson.session = { ...lesson.session, ...change };
 }
-
-export const isoTime = (time: number) => new Date(time).toISOString();

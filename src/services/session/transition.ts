@@ -1,5 +1,6 @@
 import { durationSec } from '../../domain/plan';
 import type { SessionState } from '../../domain/vocabulary';
+import { isoTime } from '../clock';
 import { isBusy, type SimulatorMessage } from '../simulator/wire';
 import { addMark, removeMark, steer } from './controls';
 import { enforceDeadline, followClockBack } from './deadlines';
@@ -9,7 +10,7 @@ import type { LiveLesson } from './liveLesson';
 import { enterBackground, returnToForeground } from './pausing';
 import { dropLink, redialOrGiveUp, resync, resyncAfterRestart } from './recovery';
 import { beforeStart } from './starting';
-import { isBeforeStart, isCutOff, isoTime, isResyncing, updateSession } from './state';
+import { isBeforeStart, isCutOff, isResyncing, updateSession } from './state';
 import type { Effect, LessonInput, LessonState, Step } from './state';
 import { followTick } from './ticks';
 import { SAVE_EVERY_SEC } from './timings';

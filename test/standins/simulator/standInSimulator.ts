@@ -46,6 +46,10 @@ export class StandInSimulator extends EventEmitter<{ change: []; message: [comma
     return this.peers.size;
   }
 
+  receivedOf<Type extends Command['type']>(type: Type) {
+    return this.received.filter((command): command is CommandOf<Type> => command.type === type);
+  }
+
   behave(change: Partial<Behaviour>) {
     this.behaviour = { ...this.behaviour, ...change };
     if ('tickMs' in change) this.resetClock();

@@ -4,7 +4,7 @@ import { aDisturbance, aFailure, aPlan, aSimulator } from '../../../../test/buil
 import { ManualClock } from '../../../../test/standins/manualClock';
 import { MemoryStore } from '../../../../test/standins/memoryStore';
 import type { Behaviour } from '../../../../test/standins/simulator/behaviour';
-import type { Command, CommandOf } from '../../../../test/standins/simulator/commands';
+import type { Command } from '../../../../test/standins/simulator/commands';
 import { StandInSimulator } from '../../../../test/standins/simulator/standInSimulator';
 import type { LogEntry } from '../../../domain/log';
 import type { DisturbanceEvent, LessonPlan } from '../../../domain/plan';
@@ -59,7 +59,7 @@ export class Rig {
   }
 
   received<Type extends Command['type']>(type: Type) {
-    return this.simulator.received.filter((command): command is CommandOf<Type> => command.type === type);
+    return this.simulator.receivedOf(type);
   }
 
   open(request: Partial<LessonRequest> = {}) {
